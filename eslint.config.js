@@ -1,0 +1,44 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const SOURCE = ['apps/*/src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'];
+
+/** Imports run one way: navigation → screens → hooks → services → packages. */
+const forbid = (files, group) => ({
+  files: [files],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: [{ group, message: 'See the import direction in docs/architecture.md.' }] },
+    ],
+  },
+});
+const layer = (name, above) =>
+  forbid(
+    `apps/mobile/src/${name}/**`,
+    above.map((folder) => `../**/${folder}/**`),
+  );
+
+module.exports = defineConfig(
+  globalIgnores(['**/dist/', '**/dist-phones/', '**/.expo/', 'apps/mobile/android/', 'apps/mobile/ios/']),
+  expo,
+  { settings: { 'import/core-modules': [] }, rules: { 'import/no-named-as-default-member': 'off' } },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
+  {
+    files: SOURCE,
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  layer('screens', ['navigation', 'services']),
+  layer('components', ['navigation', 'screens', 'services', 'store']),
+  layer('hooks', ['navigation', 'screens', 'components']),
+  layer('store', ['navigation', 'screens', 'components', 'hooks']),
+  layer('services', ['navigation', 'screens', 'components', 'hooks', 'store']),
+  forbid('packages/*/src/**', ['@interval/mobile', '@interval/backend', '**/apps/**', 'react*', 'expo*']),
+);
