@@ -1,0 +1,26 @@
+/** What a user may enter, shared by the forms, the services and the backup file. */
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export interface WholeRange {
+  min: number;
+  max: number;
+}
+
+export const BASELINE_RANGE: WholeRange = { min: 0, max: 100 };
+export const GOAL_RANGE: WholeRange = { min: 1, max: 1440 };
+export const NOTE_LIMIT = 200;
+export const TRIGGER_LABEL_LIMIT = 30;
+export const BACKDATE_LIMIT_DAYS = 365;
+
+/** No emoji takes more UTF-16 units than this, so longer text is refused without being read. */
+const UNITS_PER_CHARACTER = 16;
+
+/** Length as a reader sees it: an emoji or an accented letter is one character. */
+export function characterCount(text: string): number {
+  return countGraphemes(text);
+}
+
+export function fitsLimit(text: string, limit: number): boolean {
+  if (text.length <= limit) return true;
+  return text.length <= limit * UNITS_PER_CHARACTER && characterCount(text) <= limit;
+}

@@ -1,0 +1,70 @@
+/** The single settings record. */
+import { z } from 'zod';
+
+import { BASELINE_RANGE, GOAL_RANGE, type WholeRange } from './limits';
+
+export const ONBOARDING_STEPS = ['notice', 'numbers', 'alerts', 'consent'] as const;
+export type OnboardingStep = (typeof ONBOARDING_STEPS)[number];
+
+const wholeIn = ({ min, max }: WholeRange): z.ZodNumber => z.int().min(min).max(max);
+
+/** The settings that belong to the person, and so travel in a backup. */
+export const portableSettingsSchema = z.object({
+  onboardedAt: z.int().nullable(),
+  disclaimerAccepted: z.boolean(),
+  baselinePerDay: wholeIn(BASELINE_RANGE).nullable(),
+  intervalGoalMin: wholeIn(GOAL_RANGE).nullable(),
+  notificationsOn: z.boolean(),
+  locale: z.string().max(35).nullable(),
+  breathingOn: z.boolean(),
+  /** When the goal was last changed or a suggested step answered. */
+  paceAnsweredAt: z.int().nullable(),
+  /** The goal for which an easier one was already offered. */
+  easierOfferedFor: wholeIn(GOAL_RANGE).nullable(),
+  /** The last empty day that the user chose not to be asked about. */
+  emptyDaysDismissedThrough: z.iso.date().nullable(),
+});
+export type PortableSettings = z.infer<typeof portableSettingsSchema>;
+
+const settingsSchema = portableSettingsSchema.extend({
+  onboardingStep: z.enum(ONBOARDING_STEPS),
+  adConsentStatus: z.enum(['unknown', 'obtained', 'not_required', 'denied']),
+  personalizedAds: z.boolean(),
+  backupSignedIn: z.boolean(),
+  backupAccountLabel: z.string().nullable(),
+  lastBackupAt: z.int().nullable(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  onboardedAt: null,
+  disclaimerAccepted: false,
+  baselinePerDay: null,
+  intervalGoalMin: null,
+  notificationsOn: true,
+  locale: null,
+  breathingOn: true,
+  paceAnsweredAt: null,
+  easierOfferedFor: null,
+  emptyDaysDismissedThrough: null,
+  onboardingStep: 'notice',
+  adConsentStatus: 'unknown',
+  personalizedAds: false,
+  backupSignedIn: false,
+  backupAccountLabel: null,
+  lastBackupAt: null,
+};
+
+/** Reads stored settings field by field, so one damaged or missing value costs only itself. */
+export function readSettings(stored: unknown): Settings {
+  const values = z.record(z.string(), z.unknown()).catch({}).parse(stored);
+  const sound = Object.entries(settingsSchema.shape)
+    .filter(([name, field]) => field.safeParse(values[name]).success)
+    .map(([name]): [string, unknown] => [name, values[name]]);
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(sound) };
+}
+
+/** Throws when a value is out of range, so that it is never stored. */
+export function checkSettings(settings: Settings): Settings {
+  return settingsSchema.parse(settings);
+}

@@ -1,0 +1,76 @@
+/** Calendar periods in the device's current zone. */
+import type { DayKey } from '@interval/records';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
+import { startOfYear } from 'date-fns/startOfYear';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const PERIOD_KINDS = ['day', 'week', 'month', 'year'] as const;
+export type PeriodKind = (typeof PERIOD_KINDS)[number];
+
+/** 0 is Sunday. */
+export type Weekday = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+
+/** From `start` up to, but not including, `end`. */
+export interface Bounds {
+  start: number;
+  end: number;
+}
+
+/** The first instant of the day `offset` days from `at`; 01:00 where daylight saving skips midnight. */
+export function dayStart(at: number, offset = 0): number {
+  const noon = new Date(at).setHours(12);
+  return startOfDay(addDays(noon, offset)).getTime();
+}
+
+export function dayKey(at: number): DayKey {
+  return lightFormat(at, 'yyyy-MM-dd');
+}
+
+export function dayStartOf(key: DayKey): number {
+  return parseISO(key).getTime();
+}
+
+export function daysBetween(earlier: number, later: number): number {
+  return differenceInCalendarDays(later, earlier);
+}
+
+/** The period that holds `at`, or the one `offset` periods from it. */
+export function periodBounds(kind: PeriodKind, at: number, weekStartsOn: Weekday, offset = 0): Bounds {
+  const startOf = (steps: number): number => {
+    switch (kind) {
+      case 'day':
+        return dayStart(at, steps);
+      case 'week':
+        return dayStart(startOfWeek(at, { weekStartsOn }).getTime(), 7 * steps);
+      case 'month':
+        return startOfMonth(addMonths(at, steps)).getTime();
+      case 'year':
+        return startOfYear(addMonths(at, 12 * steps)).getTime();
+    }
+  };
+  return { start: startOf(offset), end: startOf(offset + 1) };
+}
+
+export function contains({ start, end }: Bounds, at: number): boolean {
+  return at >= start && at < end;
+}
+
+/** The time since `from`; never negative, even with the clock set back. */
+export function elapsed(from: number, now: number): number {
+  return Math.max(0, now - from);
+}
+
+export function wholeMinutes(ms: number): number {
+  return Math.floor(ms / MINUTE);
+}

@@ -1,0 +1,111 @@
+/** A craving delay, worked out from its stored fields and the clock alone. */
+import type { DelayMinutes, RescueSession } from '@interval/records';
+
+import { MINUTE, SECOND } from './calendar';
+
+export const ANSWER_WINDOW = 30 * MINUTE;
+/** A shorter wait is recorded, but not remarked on after a cigarette. */
+export const WAIT_WORTH_MENTIONING = 30 * SECOND;
+const CLOCK_TOLERANCE = MINUTE;
+
+export type RescueAnswer = 'held' | 'smoked';
+export type RescuePhase = 'counting' | 'asking' | RescueAnswer | 'abandoned';
+
+const clamp = (value: number, max: number): number => Math.min(Math.max(value, 0), max);
+
+export function beginDelay(id: string, durationMin: DelayMinutes, now: number): RescueSession {
+  return {
+    id,
+    startedAt: now,
+    durationMin,
+    extendedMin: 0,
+    idleMs: 0,
+    outcome: 'running',
+    endedAt: null,
+    entryId: null,
+  };
+}
+
+export function chosenTime(session: RescueSession): number {
+  return (session.durationMin + session.extendedMin) * MINUTE;
+}
+
+export function delayEnd(session: RescueSession): number {
+  return session.startedAt + chosenTime(session) + session.idleMs;
+}
+
+/** The clock is so far behind the start that the time left cannot be known. */
+export function clockMovedBack(session: RescueSession, now: number): boolean {
+  return now < session.startedAt - CLOCK_TOLERANCE;
+}
+
+export function timeLeft(session: RescueSession, now: number): number {
+  return clockMovedBack(session, now) ? 0 : clamp(delayEnd(session) - now, chosenTime(session));
+}
+
+/** The session as it stands at `now`: closed once its question has gone unanswered for 30 minutes. */
+export function settleDelay(session: RescueSession, now: number): RescueSession {
+  const deadline = delayEnd(session) + ANSWER_WINDOW;
+  return session.outcome === 'running' && now >= deadline
+    ? { ...session, outcome: 'abandoned', endedAt: deadline }
+    : session;
+}
+
+export function delayPhase(session: RescueSession, now: number): RescuePhase {
+  const { outcome } = settleDelay(session, now);
+  if (outcome !== 'running') return outcome;
+  return timeLeft(session, now) > 0 ? 'counting' : 'asking';
+}
+
+/** Adds to the end, or to `now` once the end has passed. After a moved clock the count starts afresh. */
+export function extendDelay(session: RescueSession, minutes: DelayMinutes, now: number): RescueSession {
+  if (clockMovedBack(session, now)) return beginDelay(session.id, minutes, now);
+  return {
+    ...session,
+    extendedMin: session.extendedMin + minutes,
+    idleMs: session.idleMs + Math.max(0, now - delayEnd(session)),
+  };
+}
+
+export function answerDelay(
+  session: RescueSession,
+  answer: RescueAnswer,
+  at: number,
+  entryId: string | null,
+): RescueSession {
+  return { ...session, outcome: answer, endedAt: at, entryId };
+}
+
+export function resumeDelay(session: RescueSession): RescueSession {
+  return { ...session, outcome: 'running', endedAt: null, entryId: null };
+}
+
+/** Whether a cigarette logged at `at`, outside Rescue, is this delay's answer. */
+export function fallsInDelay(session: RescueSession, at: number): boolean {
+  return at >= session.startedAt && at < delayEnd(session);
+}
+
+/** The time really counted down. Only an answered delay has any: nobody knows what became of the others. */
+export function timeWaited(session: RescueSession): number {
+  if (session.endedAt === null || session.outcome === 'abandoned') return 0;
+  return clamp(session.endedAt - session.startedAt - session.idleMs, chosenTime(session));
+}
+
+export interface RescueTally {
+  held: number;
+  smoked: number;
+  waitedMs: number;
+}
+
+/** Held ÷ (held + smoked), as a whole percentage; null while nothing is answered. */
+export function successRate({ held, smoked }: RescueTally): number | null {
+  return held + smoked > 0 ? Math.round((100 * held) / (held + smoked)) : null;
+}
+
+export const BREATH_IN = 4 * SECOND;
+export const BREATH_OUT = 6 * SECOND;
+
+/** How far into its ten-second breath the delay is. */
+export function breathPosition(session: RescueSession, now: number): number {
+  return Math.max(0, now - session.startedAt - session.idleMs) % (BREATH_IN + BREATH_OUT);
+}

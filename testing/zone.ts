@@ -1,0 +1,18 @@
+/** Sets the time zone that Date works in. */
+import { runInThisContext } from 'node:vm';
+
+/** Jest hands tests a copy of `process`, and only the real one resets Date's zone. */
+export function setZone(zone: string) {
+  runInThisContext('process').env.TZ = zone;
+}
+
+export function currentZone() {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** A local time, such as `2027-02-01 07:48`, or an exact one with its offset. */
+export function at(text: string) {
+  return new Date(
+    text.includes(' ') || text.includes('T') ? text.replace(' ', 'T') : `${text}T00:00`,
+  ).getTime();
+}
