@@ -1,0 +1,43 @@
+/** The app: providers around the routes, once the data and fonts are ready. */
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { usePalette } from './hooks/usePalette';
+import { ServicesContext } from './hooks/useServices';
+import { useStartup } from './hooks/useStartup';
+import { i18n } from './i18n/languages';
+import { Routes } from './navigation/Routes';
+import { StartupProblem } from './screens/shared/StartupProblem';
+import type { DeviceEdges } from './services/device/edges';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function Root({ edges }: { edges: DeviceEdges }): ReactElement {
+  const startup = useStartup(edges);
+  useEffect(() => {
+    if (startup) SplashScreen.hide();
+  }, [startup]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().page }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <StatusBar style="auto" />
+          {startup && 'error' in startup && <StartupProblem {...startup} />}
+          {startup && 'started' in startup && (
+            <ServicesContext value={startup.started.services}>
+              <QueryClientProvider client={startup.started.queries}>
+                <Routes delayIsRunning={startup.started.delayIsRunning} />
+              </QueryClientProvider>
+            </ServicesContext>
+          )}
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

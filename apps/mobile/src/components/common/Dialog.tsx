@@ -1,0 +1,58 @@
+/** The app's own dialog, for confirmations and short forms. Mount it to show it. */
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/usePalette';
+import { Words } from './Words';
+
+interface DialogProps {
+  title: string;
+  body?: string;
+  onCancel: () => void;
+  children: ReactNode;
+}
+
+export function Dialog({ title, body, onCancel, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
+          <View style={styles.dialog}>
+            <Words type="heading" level={2}>
+              {title}
+            </Words>
+            {body && <Words tone="muted">{body}</Words>}
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  centre: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.huge,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    gap: SPACE.lg,
+    padding: SPACE.xl,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+  },
+}));

@@ -1,0 +1,45 @@
+/** Bold figures over their labels, in equal columns. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DASH, SPACE } from '../../constants/theme';
+import { useTextScale } from '../../hooks/useTextScale';
+import { Words } from './Words';
+
+export interface Figure {
+  label: string;
+  /** Null shows a dash. */
+  value: string | null;
+  testID?: string;
+}
+
+export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
+  const { t } = useTranslation();
+  const flexBasis = 84 * Math.min(useTextScale(), 2);
+  return (
+    <View style={styles.row}>
+      {figures.map(({ label, value, testID }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={t('common.labelled', { label, value: value ?? t('common.none') })}
+          style={[styles.column, { flexBasis }]}
+        >
+          <Words type="figure" centred testID={testID}>
+            {value ?? DASH}
+          </Words>
+          <Words type="small" tone="muted" centred>
+            {label}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.md, columnGap: SPACE.xs },
+  column: { flexGrow: 1 },
+});

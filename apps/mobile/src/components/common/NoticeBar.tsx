@@ -1,0 +1,71 @@
+/** A line that confirms something, offers Undo, or says that a save did not happen. */
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SHADOW, SPACE } from '../../constants/theme';
+import { announce } from '../../hooks/screenReader';
+import { useAutoDismiss } from '../../hooks/useAutoDismiss';
+import { themedStyles } from '../../hooks/usePalette';
+import { Button, IconButton } from './Button';
+import { Icon } from './Icon';
+import { Words } from './Words';
+
+interface NoticeBarProps {
+  text: string;
+  isError?: boolean;
+  undo?: () => void;
+  onClose: () => void;
+}
+
+export function NoticeBar({ text, isError, undo, onClose }: NoticeBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // An error stays until it is closed, so that a log that was not saved cannot go unnoticed.
+  const hold = useAutoDismiss(() => {
+    if (!isError) onClose();
+  });
+  useEffect(() => announce(text), [text]);
+  return (
+    <View testID="notice" onFocus={hold} style={[styles.bar, isError && styles.error]}>
+      {isError && <Icon name="alert-circle" tone="red" />}
+      <Words type="small" style={styles.text}>
+        {text}
+      </Words>
+      {undo && (
+        <Button
+          look="plain"
+          size="small"
+          label={t('common.undo')}
+          onPress={() => {
+            onClose();
+            undo();
+          }}
+        />
+      )}
+      <IconButton icon="x" label={t('common.close')} onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    bottom: SPACE.md,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.card,
+    boxShadow: SHADOW.raised,
+  },
+  error: { borderColor: palette.red },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120, paddingVertical: SPACE.md },
+}));

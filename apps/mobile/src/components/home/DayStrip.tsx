@@ -1,0 +1,75 @@
+/** Today from midnight to midnight: how much of it has passed, and a mark for each cigarette. */
+import { type Bounds, MINUTE } from '@interval/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useClock } from '../../hooks/useClock';
+import { themedStyles } from '../../hooks/usePalette';
+import { useFormat } from '../../hooks/useSettings';
+import { Card } from '../common/Card';
+import { Words } from '../common/Words';
+
+const LABELLED_HOURS = [6, 12, 18];
+const LABEL_WIDTH = 72;
+
+export function DayStrip({ start, end, instants }: Bounds & { instants: readonly number[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const styles = useStyles();
+  const minute = useClock((now) => now - (now % MINUTE));
+  const place = (at: number): DimensionValue =>
+    `${100 * Math.min(1, Math.max(0, (at - start) / (end - start)))}%`;
+  const spoken = [t('common.cigarettes', { count: instants.length }), ...instants.map(format.clock)].join(
+    ', ',
+  );
+  return (
+    <Card title={t('home.strip')}>
+      <View accessible role="img" aria-label={spoken}>
+        <View style={styles.track}>
+          <View style={[styles.passed, { width: place(minute) }]} />
+          {instants.map((at, index) => (
+            <View key={index} style={[styles.mark, { left: place(at) }]} />
+          ))}
+        </View>
+        <View style={styles.labels}>
+          {LABELLED_HOURS.map((hour) => (
+            <Words
+              key={hour}
+              type="caption"
+              tone="muted"
+              maxScale={1.4}
+              centred
+              style={[styles.label, { left: place(new Date(start).setHours(hour)) }]}
+            >
+              {format.hour(hour)}
+            </Words>
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  track: {
+    height: 32,
+    overflow: 'hidden',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: palette.divider,
+  },
+  passed: { height: '100%', backgroundColor: palette.tint },
+  mark: {
+    position: 'absolute',
+    top: 6,
+    bottom: 6,
+    width: 3,
+    marginLeft: -1.5,
+    borderRadius: 2,
+    backgroundColor: palette.accent,
+  },
+  labels: { height: 24, marginBottom: -SPACE.xs },
+  label: { position: 'absolute', top: SPACE.xs, width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2 },
+}));

@@ -1,0 +1,51 @@
+/** The time gained toward the goal, never the time left. A tap changes the goal. */
+import { elapsed, goalProgress, MINUTE, wholeMinutes } from '@interval/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import { useClock } from '../../hooks/useClock';
+import { useFormat } from '../../hooks/useSettings';
+import { Icon } from '../common/Icon';
+import { Meter } from '../common/Meter';
+import { Touch } from '../common/Touch';
+import { Words } from '../common/Words';
+
+interface GoalBarProps {
+  goalMin: number;
+  /** Null where there is no gap to credit, and only the goal is shown. */
+  since: number | null;
+  onEdit: () => void;
+}
+
+export function GoalBar({ goalMin, since, onEdit }: GoalBarProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const gained = useClock((now) => (since === null ? 0 : wholeMinutes(elapsed(since, now))));
+  const { minutes, beyond, fraction } = goalProgress(gained * MINUTE, goalMin);
+
+  let text: string;
+  if (since === null)
+    text = t('common.labelled', { label: t('goal.title'), value: format.span(goalMin * MINUTE) });
+  else if (beyond === null) text = t('goal.progress', { minutes, goal: goalMin });
+  else text = beyond > 0 ? t('goal.beyond', { time: format.span(beyond * MINUTE) }) : t('goal.reached');
+
+  return (
+    <Touch aria-label={`${text}. ${t('goal.change')}`} onPress={onEdit} style={styles.bar}>
+      {since !== null && <Meter fraction={fraction} />}
+      <View style={styles.line}>
+        <Words type="label" centred testID="home-goal" style={styles.text}>
+          {text}
+        </Words>
+        <Icon name="edit-2" size={14} />
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  text: { flexShrink: 1 },
+});

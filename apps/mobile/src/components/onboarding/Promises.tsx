@@ -1,0 +1,57 @@
+/** What the app is, in three lines, and what it is not. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/usePalette';
+import { NoteCard } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Words } from '../common/Words';
+
+const PROMISES = [
+  ['pace', 'feather'],
+  ['log', 'clock'],
+  ['private', 'lock'],
+] as const;
+
+export function Promises(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {PROMISES.map(([name, icon]) => (
+        <View key={name} style={styles.row}>
+          <View style={styles.disc}>
+            <Icon name={icon} tone="onTint" />
+          </View>
+          <View style={styles.text}>
+            <Words type="strong">{t(`onboarding.${name}Title`)}</Words>
+            <Words type="small" tone="muted">
+              {t(`onboarding.${name}Body`)}
+            </Words>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function MedicalNotice(): ReactElement {
+  const { t } = useTranslation();
+  return <NoteCard emoji="💬" title={t('notice.title')} detail={t('notice.body')} />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  list: { gap: SPACE.lg, marginBottom: SPACE.sm },
+  row: { flexDirection: 'row', gap: SPACE.md },
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.tint,
+  },
+  text: { flex: 1 },
+}));

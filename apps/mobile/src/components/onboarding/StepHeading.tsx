@@ -1,0 +1,49 @@
+/** The top of an onboarding step: where it is in the whole, and its title. */
+import { ONBOARDING_STEPS, type OnboardingStep } from '@interval/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '../../constants/theme';
+import { themedStyles } from '../../hooks/usePalette';
+import { Words } from '../common/Words';
+
+/** Consent follows only in some regions, so it is not counted. */
+const COUNTED = ONBOARDING_STEPS.filter((step) => step !== 'consent');
+
+interface StepHeadingProps {
+  step: OnboardingStep;
+  title: string;
+  body?: string;
+}
+
+export function StepHeading({ step, title, body }: StepHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const reached = Math.min(ONBOARDING_STEPS.indexOf(step) + 1, COUNTED.length);
+  return (
+    <View style={styles.heading}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('onboarding.step', { step: reached, steps: COUNTED.length })}
+        style={styles.steps}
+      >
+        {COUNTED.map((each, index) => (
+          <View key={each} style={[styles.step, index < reached && styles.reached]} />
+        ))}
+      </View>
+      <Words type="hero" level={1}>
+        {title}
+      </Words>
+      {body && <Words tone="muted">{body}</Words>}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  heading: { gap: SPACE.md, marginTop: SPACE.xl, marginBottom: SPACE.sm },
+  steps: { flexDirection: 'row', gap: SPACE.sm, marginBottom: SPACE.md },
+  step: { width: 32, height: 4, borderRadius: RADIUS.pill, backgroundColor: palette.divider },
+  reached: { backgroundColor: palette.accent },
+}));

@@ -1,0 +1,103 @@
+/** The achievements in two columns: a gradient when unlocked, a progress bar until then. */
+import type { Achievement, AchievementKey } from '@interval/records';
+import { ACHIEVEMENT_TARGETS } from '@interval/rules';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RADIUS, SHADOW, SPACE } from '../../constants/theme';
+import { themedStyles, usePalette } from '../../hooks/usePalette';
+import { useFormat } from '../../hooks/useSettings';
+import { useTextScale } from '../../hooks/useTextScale';
+import { Emoji } from '../common/Icon';
+import { Meter } from '../common/Meter';
+import { Words } from '../common/Words';
+
+const EMOJI: Record<AchievementKey, string> = {
+  first_log: '🌱',
+  first_rescue_held: '🌊',
+  gap_1h: '🕐',
+  gap_2h: '🕑',
+  gap_4h: '🕓',
+  streak_3_days_under_baseline: '🍃',
+  week_avg_up_10: '🌳',
+};
+
+interface BadgeGridProps {
+  achievements: readonly Achievement[];
+  hasBaseline: boolean;
+}
+
+export function BadgeGrid({ achievements, hasBaseline }: BadgeGridProps): ReactElement {
+  return (
+    <View style={useStyles().grid}>
+      {achievements.map((achievement) => (
+        <BadgeTile key={achievement.key} achievement={achievement} hasBaseline={hasBaseline} />
+      ))}
+    </View>
+  );
+}
+
+function progressText({ key, progressValue }: Achievement, hasBaseline: boolean, t: TFunction): string {
+  const needed = ACHIEVEMENT_TARGETS[key];
+  if (key === 'streak_3_days_under_baseline') {
+    return hasBaseline ? t('badges.days', { days: progressValue, needed }) : t('badges.needsBaseline');
+  }
+  if (key === 'week_avg_up_10') return t('badges.percent', { percent: progressValue, needed });
+  return key.startsWith('gap_')
+    ? t('goal.progress', { minutes: progressValue, goal: needed })
+    : t('badges.locked');
+}
+
+function BadgeTile({
+  achievement,
+  hasBaseline,
+}: {
+  achievement: Achievement;
+  hasBaseline: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const palette = usePalette();
+  const styles = useStyles();
+  const width = useTextScale() > 1.3 ? '100%' : '48%';
+  const { key, unlockedAt, progressValue, gapFrom: from, gapTo: to } = achievement;
+  const unlocked = unlockedAt !== null;
+  return (
+    <View accessible testID={`badge-${key}`} style={[styles.tile, { width }]}>
+      {unlocked && <LinearGradient colors={[palette.tint, palette.card]} style={styles.gradient} />}
+      <View style={!unlocked && styles.dimmed}>
+        <Emoji symbol={EMOJI[key]} size={32} />
+      </View>
+      <Words type="label" centred>
+        {t(`badges.${key}.name`)}
+      </Words>
+      <Words type="caption" tone="muted" centred style={styles.about}>
+        {from !== null && to !== null ? format.gapTimes({ from, to }) : t(`badges.${key}.about`)}
+      </Words>
+      {!unlocked && <Meter fraction={progressValue / ACHIEVEMENT_TARGETS[key]} />}
+      <Words type="caption" tone={unlocked ? 'onTint' : 'muted'} centred>
+        {unlocked
+          ? t('badges.unlocked', { date: format.date(unlockedAt, 'full') })
+          : progressText(achievement, hasBaseline, t)}
+      </Words>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.md },
+  tile: {
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.md,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+    boxShadow: SHADOW.card,
+  },
+  gradient: { position: 'absolute', inset: 0, borderRadius: RADIUS.sheet },
+  dimmed: { opacity: 0.35 },
+  about: { flexGrow: 1, marginBottom: SPACE.xs },
+}));

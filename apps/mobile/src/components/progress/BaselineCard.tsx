@@ -1,0 +1,50 @@
+/** The count against the baseline. Above it, the real count shows in a neutral colour. */
+import { fewerThanBaseline, type KnownTally } from '@interval/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '../../hooks/useSettings';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Words } from '../common/Words';
+
+interface BaselineCardProps {
+  baseline: number | null;
+  known: KnownTally;
+  onSetBaseline: () => void;
+}
+
+export function BaselineCard({ baseline, known, onSetBaseline }: BaselineCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (baseline === null || known.days === 0) {
+    return (
+      <Card title={t('progress.baselineTitle')}>
+        <Words type="small" tone="muted">
+          {t(baseline === null ? 'progress.baselineNone' : 'progress.baselineWaiting')}
+        </Words>
+        {baseline === null && (
+          <Button look="tinted" label={t('progress.baselineSet')} onPress={onSetBaseline} />
+        )}
+      </Card>
+    );
+  }
+  const fewer = fewerThanBaseline(known, baseline);
+  const days = t('progress.overDays', { count: known.days });
+  const headline =
+    fewer > 0
+      ? t('progress.fewer', { n: format.number(fewer), days })
+      : fewer === 0
+        ? t('progress.level', { days })
+        : t('progress.counted', { cigarettes: t('common.cigarettes', { count: known.cigarettes }), days });
+  return (
+    <Card title={t('progress.baselineTitle')}>
+      <Words type="figure" testID="baseline-count" tone={fewer > 0 ? 'green' : 'text'}>
+        {headline}
+      </Words>
+      <Words type="small" tone="muted">
+        {t('progress.baselineDetail', { perDay: format.number(known.cigarettes / known.days), baseline })}
+      </Words>
+    </Card>
+  );
+}

@@ -1,0 +1,96 @@
+/** This week beside last week, with one honest line about the difference. */
+import type { WeekFigures, WeeklyView } from '@interval/rules';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { DASH, SPACE } from '../../constants/theme';
+import { useFormat } from '../../hooks/useSettings';
+import { useTextScale } from '../../hooks/useTextScale';
+import { Card, Divider } from '../common/Card';
+import { UsualGapLine } from '../common/UsualGapLine';
+import { Words } from '../common/Words';
+
+export function WeekCard({ thisWeek, lastWeek, change }: WeeklyView): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const labelsOnTop = useTextScale() > 1.3;
+  const weeks = [thisWeek, lastWeek];
+  if (weeks.every(({ daysLogged }) => daysLogged === 0)) {
+    return (
+      <Card title={t('progress.weekTitle')}>
+        <Words type="small" tone="muted">
+          {t('progress.weekEmpty')}
+        </Words>
+      </Card>
+    );
+  }
+
+  const span = (ms: number | null): string | null => (ms === null ? null : format.span(ms));
+  const rows: [string, (week: WeekFigures) => string | null][] = [
+    [t('figures.usual'), ({ usualMs }) => span(usualMs)],
+    [t('figures.average'), ({ averageMs }) => span(averageMs)],
+    [t('progress.cigarettes'), ({ count, daysLogged }) => (daysLogged > 0 ? format.number(count) : null)],
+    [t('figures.daysLogged'), ({ daysLogged }) => String(daysLogged)],
+  ];
+  const heads = [t('progress.thisWeek'), t('progress.lastWeek')];
+  const noGaps = weeks.every(({ usualMs }) => usualMs === null);
+  const countsOnly = weeks.some(({ count, usualMs }) => count >= 3 && usualMs === null) && noGaps;
+  const noneSmoked =
+    thisWeek.count === 0 && weeks.some(({ count, daysLogged }) => count === 0 && daysLogged > 0);
+  const verdict = change?.trend ?? (noneSmoked ? 'noneSmoked' : countsOnly ? 'countsOnly' : 'tooEarly');
+  const labelStyle = labelsOnTop ? styles.labelOnTop : styles.cell;
+
+  return (
+    <Card title={t('progress.weekTitle')}>
+      <Words type="small" testID="week-verdict" tone={verdict === 'wider' ? 'green' : 'muted'}>
+        {t(`progress.${verdict}`)}
+      </Words>
+      <View aria-hidden style={styles.row}>
+        <View style={labelStyle} />
+        {heads.map((head) => (
+          <Words key={head} type="caption" tone="muted" style={styles.value}>
+            {head}
+          </Words>
+        ))}
+      </View>
+      {rows.map(([label, valueOf], rowIndex) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={[
+            label,
+            ...weeks.map((week, index) =>
+              t('common.labelled', { label: heads[index], value: valueOf(week) ?? t('common.none') }),
+            ),
+          ].join('. ')}
+          style={styles.row}
+        >
+          <Words type="small" style={labelStyle}>
+            {label}
+          </Words>
+          {weeks.map((week) => (
+            <Words
+              key={week.start}
+              type={rowIndex === 0 ? 'figure' : 'label'}
+              tone={week === thisWeek ? 'text' : 'muted'}
+              style={styles.value}
+            >
+              {valueOf(week) ?? DASH}
+            </Words>
+          ))}
+        </View>
+      ))}
+      <Divider />
+      <UsualGapLine figures={{ averageHasLongBreak: weeks.some((week) => week.averageHasLongBreak) }} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  cell: { flex: 1 },
+  labelOnTop: { width: '100%' },
+  value: { flex: 1, textAlign: 'right' },
+});

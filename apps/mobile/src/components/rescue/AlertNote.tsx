@@ -1,0 +1,43 @@
+/** Says quietly when the end alert is off or may be late, and offers the way to change that. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import type { AlertState } from '../../hooks/useAlerts';
+import { Button } from '../common/Button';
+import { Words } from '../common/Words';
+
+const NOTES = {
+  switchedOff: ['alert.off', 'alert.turnOn'],
+  askable: ['alert.off', 'alert.turnOn'],
+  blocked: ['alert.blocked', 'alert.openSettings'],
+  inexact: ['alert.inexact', 'alert.openSettings'],
+  notScheduled: ['alert.notScheduled', 'common.retry'],
+} as const;
+
+export function AlertNote({ status, mend }: AlertState): ReactElement | null {
+  const { t } = useTranslation();
+  if (status === undefined || status === 'granted') return null;
+  const [note, action] = NOTES[status];
+  return (
+    <View testID="alert-note" style={styles.note}>
+      <Words type="small" tone="muted" centred={!mend} style={styles.text}>
+        {t(note)}
+      </Words>
+      {mend && <Button look="plain" size="small" label={t(action)} onPress={mend} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  action: { marginHorizontal: -SPACE.sm },
+});

@@ -1,0 +1,63 @@
+/** The ring and the digits. Both are set from the stored end every second, so they cannot drift apart. */
+import type { RescueSession } from '@interval/records';
+import { chosenTime, clockMovedBack, delayEnd, MINUTE, SECOND, timeLeft } from '@interval/rules';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Easing, useReducedMotion, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
+
+import { TYPE } from '../../constants/theme';
+import { useClock } from '../../hooks/useClock';
+import { useSecondsLeft } from '../../hooks/useDelay';
+import { useServices } from '../../hooks/useServices';
+import { useFormat } from '../../hooks/useSettings';
+import { countdown } from '../../i18n/format';
+import { Words } from '../common/Words';
+import { BreathDisc } from './Breath';
+import { Ring, RING_STROKE } from './Ring';
+
+interface CountdownProps {
+  session: RescueSession;
+  size: number;
+  breathing: boolean;
+}
+
+export function Countdown({ session, size, breathing }: CountdownProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { now } = useServices();
+  const still = useReducedMotion();
+  const seconds = useSecondsLeft(session);
+  const endIsKnown = useClock((at) => !clockMovedBack(session, at));
+  const whole = chosenTime(session);
+  const filled = useSharedValue(1 - (seconds * SECOND) / whole);
+
+  useEffect(() => {
+    const left = timeLeft(session, now());
+    const waited = 1 - left / whole;
+    const glide = withTiming(1, { duration: left, easing: Easing.linear });
+    filled.set(still || left === 0 ? waited : withSequence(withTiming(waited, { duration: 0 }), glide));
+  }, [seconds, session, whole, still, filled, now]);
+
+  const end = t(seconds > 0 ? 'rescue.until' : 'rescue.ended', { time: format.clock(delayEnd(session)) });
+  const roughlyLeft = format.span(Math.ceil(seconds / 60) * MINUTE);
+  return (
+    <Ring size={size} filled={filled}>
+      {breathing && !still && <BreathDisc session={session} size={size - 4 * RING_STROKE} />}
+      <View
+        accessible
+        role="timer"
+        aria-label={`${t('common.labelled', { label: t('rescue.timeLeft'), value: roughlyLeft })}, ${end}`}
+      >
+        <Words type="timer" centred testID="rescue-countdown" size={Math.min(TYPE.timer.size, size / 4)}>
+          {countdown(seconds)}
+        </Words>
+        {endIsKnown && (
+          <Words type="small" maxScale={1.3} centred testID="rescue-end">
+            {end}
+          </Words>
+        )}
+      </View>
+    </Ring>
+  );
+}

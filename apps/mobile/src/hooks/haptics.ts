@@ -1,0 +1,6 @@
+/** The two things the app says by touch. A device that cannot vibrate just stays still. */
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+export const tapHaptic = (): void => void impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+export const endHaptic = (): void =>
+  void notificationAsync(NotificationFeedbackType.Success).catch(() => undefined);

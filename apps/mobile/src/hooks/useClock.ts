@@ -1,0 +1,26 @@
+/** Values that change with the time. A component renders again only when its own value does. */
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from './useServices';
+
+/** Polling, unlike a timeout aimed at the next second, also notices a moved clock and a wake from sleep. */
+const POLL_MS = 200;
+
+const watchers = new Set<() => void>();
+let timer: ReturnType<typeof setInterval> | undefined;
+
+function watchClock(watcher: () => void): () => void {
+  if (watchers.size === 0) timer = setInterval(() => watchers.forEach((each) => each()), POLL_MS);
+  watchers.add(watcher);
+  return () => {
+    watchers.delete(watcher);
+    if (watchers.size === 0) clearInterval(timer);
+  };
+}
+
+export function useClock<Value extends string | number | boolean | null>(
+  valueAt: (now: number) => Value,
+): Value {
+  const { now } = useServices();
+  return useSyncExternalStore(watchClock, () => valueAt(now()));
+}

@@ -1,0 +1,39 @@
+/** An optional whole number being typed, with the reason when it is not one. */
+import type { WholeRange } from '@interval/records';
+import { readWholeNumber } from '@interval/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from './useSettings';
+
+export interface NumberField {
+  input: {
+    value: string;
+    onChangeText: (text: string) => void;
+    problem: string | null;
+    inputMode: 'numeric';
+  };
+  /** The number, or null for blank. Undefined when it is refused, which also shows the reason. */
+  read: () => number | null | undefined;
+}
+
+export function useNumberField(initial: number | null, range: WholeRange): NumberField {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [text, setText] = useState(initial === null ? '' : String(initial));
+  const [checked, setChecked] = useState(false);
+  const { value, problem } = readWholeNumber(text, range);
+  const limits = { min: format.number(range.min), max: format.number(range.max) };
+  return {
+    input: {
+      value: text,
+      onChangeText: setText,
+      problem: checked && problem ? t(`problems.${problem}`, limits) : null,
+      inputMode: 'numeric',
+    },
+    read() {
+      setChecked(true);
+      return value;
+    },
+  };
+}

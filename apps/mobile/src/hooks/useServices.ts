@@ -1,0 +1,12 @@
+/** Hands the services down the tree. */
+import { createContext, use } from 'react';
+
+import type { Services } from '../services/openServices';
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('ServicesContext is missing');
+  return services;
+}

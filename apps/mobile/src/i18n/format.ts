@@ -1,0 +1,101 @@
+/** Times, dates and lengths of time, in the app's language and the device's clock style. */
+import { daysBetween, type Gap, HOUR, MINUTE, SECOND } from '@interval/rules';
+import { lightFormat } from 'date-fns/lightFormat';
+import type { TFunction } from 'i18next';
+
+const DATE_STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  full: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekdayOnly: { weekday: 'short' },
+  month: { month: 'long', year: 'numeric' },
+  monthOnly: { month: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export interface Format {
+  tag: string;
+  uses24HourClock: boolean;
+  number: (value: number) => string;
+  /** "14:05" or "2:05 PM". */
+  clock: (at: number) => string;
+  /** "14:00" or "2 PM". */
+  hour: (hour: number) => string;
+  date: (at: number, style: keyof typeof DATE_STYLES) => string;
+  /** "Today", "Yesterday" or the date, with its year when that is not this one. */
+  day: (at: number) => string;
+  moment: (at: number) => string;
+  /** "22:12 to 07:00", or dates where the gap spans more than a night. */
+  gapTimes: (gap: Gap) => string;
+  /** "48 min", "1 h 30 m" or "3 days 8 h", to the nearest minute. */
+  span: (ms: number) => string;
+  /** "3 min 20 s". */
+  exactSpan: (ms: number) => string;
+}
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** h:mm:ss, with the hours counting on past a day. */
+export function stopwatch(seconds: number): string {
+  return `${Math.floor(seconds / 3600)}:${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+}
+
+/** m:ss. */
+export function countdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
+}
+
+export function createFormat(t: TFunction, tag: string, uses24HourClock: boolean, now: () => number): Format {
+  // Making a formatter is slow on phones, so each is made once, when first needed.
+  const formatters = new Map<string, Intl.DateTimeFormat>();
+  const date: Format['date'] = (at, style) => {
+    const formatter = formatters.get(style) ?? new Intl.DateTimeFormat(tag, DATE_STYLES[style]);
+    formatters.set(style, formatter);
+    return formatter.format(at);
+  };
+  const numbers = new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
+  const clock: Format['clock'] = (at) => lightFormat(at, uses24HourClock ? 'HH:mm' : 'h:mm\u00a0a');
+
+  const day: Format['day'] = (at) => {
+    const ago = daysBetween(at, now());
+    if (ago === 0 || ago === 1) return t(ago === 0 ? 'common.today' : 'common.yesterday');
+    return date(at, new Date(at).getFullYear() === new Date(now()).getFullYear() ? 'weekday' : 'full');
+  };
+
+  const span: Format['span'] = (ms) => {
+    const minutes = Math.round(ms / MINUTE);
+    const h = Math.floor(minutes / 60) % 24;
+    const m = minutes % 60;
+    if (minutes >= 24 * 60) {
+      const days = t('time.days', { count: Math.floor(minutes / (24 * 60)) });
+      return h > 0 ? t('time.daysHours', { days, h }) : days;
+    }
+    if (h > 0) return m > 0 ? t('time.hoursMinutes', { h, m }) : t('time.hours', { h });
+    return ms >= SECOND && ms < MINUTE ? exactSpan(ms) : t('time.minutes', { m });
+  };
+
+  const exactSpan: Format['exactSpan'] = (ms) => {
+    if (ms >= HOUR) return span(ms);
+    const m = Math.floor(ms / MINUTE);
+    const s = Math.floor(ms / SECOND) % 60;
+    if (m === 0) return t('time.seconds', { s });
+    return s > 0 ? t('time.minutesSeconds', { m, s }) : t('time.minutes', { m });
+  };
+
+  return {
+    tag,
+    uses24HourClock,
+    number: (value) => numbers.format(value),
+    clock,
+    hour: (hour) => lightFormat(new Date(2001, 0, 1, hour), uses24HourClock ? 'HH:mm' : 'h\u00a0a'),
+    date,
+    day,
+    moment: (at) => t('time.dayAndTime', { day: day(at), time: clock(at) }),
+    gapTimes: ({ from, to }) => {
+      const show = to - from < 24 * HOUR ? clock : (at: number): string => date(at, 'short');
+      return t('common.range', { from: show(from), to: show(to) });
+    },
+    span,
+    exactSpan,
+  };
+}

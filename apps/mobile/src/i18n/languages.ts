@@ -1,0 +1,48 @@
+/** The app's languages, and the translator for them. */
+import './pluralRules';
+
+import { createInstance, type TFunction } from 'i18next';
+
+import en from './locales/en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Each under its own name. `tag` formats dates when the device is set to another language. */
+export const LANGUAGES = {
+  en: { name: 'English', tag: 'en-GB', translation: en },
+} as const;
+
+export type Language = keyof typeof LANGUAGES;
+
+export const i18n = createInstance();
+void i18n.init({
+  resources: Object.fromEntries(
+    Object.entries(LANGUAGES).map(([code, { translation }]) => [code, { translation }]),
+  ),
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React escapes what it renders.
+  interpolation: { escapeValue: false },
+});
+
+const languageOf = (tag: string): string => tag.replace(/-.*/, '').toLowerCase();
+const isLanguage = (code: string): code is Language => Object.keys(LANGUAGES).includes(code);
+
+/** The chosen language, or else the first of the device's that the app speaks. */
+export function resolveLanguage(chosen: string | null, deviceTags: readonly string[]): Language {
+  return [chosen ?? '', ...deviceTags].map(languageOf).find(isLanguage) ?? 'en';
+}
+
+/** The device's own variety of the language, such as en-US, where it has one. */
+export function formattingTag(language: Language, deviceTags: readonly string[]): string {
+  return deviceTags.find((tag) => languageOf(tag) === language) ?? LANGUAGES[language].tag;
+}
+
+export function translatorFor(chosen: string | null, deviceTags: readonly string[]): TFunction {
+  return i18n.getFixedT(resolveLanguage(chosen, deviceTags));
+}

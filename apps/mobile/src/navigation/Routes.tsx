@@ -1,0 +1,66 @@
+/** The onboarding gate and the stack. A cold start with a delay open returns to it. */
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { type ReactElement, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { PALETTES } from '../constants/theme';
+import { useAlertResponses } from '../hooks/useAlerts';
+import { useDelayCues } from '../hooks/useDelayCues';
+import { useKeepCurrent } from '../hooks/useKeepCurrent';
+import { usePalette } from '../hooks/usePalette';
+import { useSettings } from '../hooks/useSettings';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { RescueScreen } from '../screens/rescue/RescueScreen';
+import type { StackRoutes } from './routeTypes';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<StackRoutes>();
+const AT_RESCUE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Rescue' }] };
+
+export function Routes({ delayIsRunning }: { delayIsRunning: boolean }): ReactElement {
+  const palette = usePalette();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const onboarded = useSettings().onboardedAt !== null;
+  const still = useReducedMotion();
+  const [ready, setReady] = useState(false);
+  const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={{ ...base, colors: { ...base.colors, background: palette.page } }}
+      documentTitle={{ enabled: false }}
+      initialState={onboarded && delayIsRunning ? AT_RESCUE : undefined}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...(still && { animation: 'none' }) }}
+      >
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Rescue" component={RescueScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+      {ready && onboarded && (
+        <Watchers openRescue={() => navigation.navigate('Rescue', undefined, { pop: true })} />
+      )}
+    </NavigationContainer>
+  );
+}
+
+/** Follows the clock and the alert, apart from the screens so that its renders cost them nothing. */
+function Watchers({ openRescue }: { openRescue: () => void }): null {
+  useKeepCurrent();
+  useDelayCues();
+  useAlertResponses(openRescue);
+  return null;
+}

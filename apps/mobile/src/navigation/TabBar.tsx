@@ -1,0 +1,62 @@
+/** The five tabs. The library's own bar clips longer languages and large text. */
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../components/common/Icon';
+import { Touch } from '../components/common/Touch';
+import { Words } from '../components/common/Words';
+import { COLUMN_WIDTH, SPACE } from '../constants/theme';
+import { themedStyles } from '../hooks/usePalette';
+import type { TabRoutes } from './routeTypes';
+
+const TABS = {
+  Home: { name: 'home', icon: 'home' },
+  History: { name: 'history', icon: 'list' },
+  Insights: { name: 'insights', icon: 'bar-chart-2' },
+  Progress: { name: 'progress', icon: 'award' },
+  Settings: { name: 'settings', icon: 'settings' },
+} as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const { name, icon } = TABS[route.name as keyof TabRoutes];
+          const selected = index === state.index;
+          const tone = selected ? 'accent' : 'muted';
+          return (
+            <Touch
+              key={name}
+              role="tab"
+              testID={`tab-${name}`}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(route.name)}
+              style={styles.tab}
+            >
+              <Icon name={icon} tone={tone} size={22} />
+              <Words type="caption" tone={tone} maxScale={1}>
+                {t(`tabs.${name}`)}
+              </Words>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  tabs: { width: '100%', maxWidth: COLUMN_WIDTH, flexDirection: 'row' },
+  tab: { flexGrow: 1, flexBasis: 0, minHeight: 54, alignItems: 'center', gap: 2, paddingTop: SPACE.xs },
+}));

@@ -1,0 +1,91 @@
+/** How a delay ended. Each ending credits the wait, and none says what to do about smoking. */
+import { timeWaited, wholeMinutes } from '@interval/rules';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ButtonRow } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { Emoji } from '../../components/common/Icon';
+import { Words } from '../../components/common/Words';
+import { IntervalTimer } from '../../components/home/IntervalTimer';
+import { loggedLine } from '../../components/logging/loggedLine';
+import { SPACE } from '../../constants/theme';
+import { announce } from '../../hooks/screenReader';
+import { type LiveDelay, useRescueRecord } from '../../hooks/useDelay';
+import { useHomeReport } from '../../hooks/useReports';
+import { useFormat } from '../../hooks/useSettings';
+import { Screen } from '../shared/Screen';
+
+interface DelayOutcomeProps extends LiveDelay {
+  onLeave: () => void;
+  onWaitMore: () => void;
+}
+
+export function DelayOutcome({ session, phase, onLeave, onWaitMore }: DelayOutcomeProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const home = useHomeReport().data;
+  const totalMs = useRescueRecord().data?.waitedMs ?? 0;
+
+  let ending = { emoji: '🕰️', title: t('rescue.unanswered'), body: t('rescue.unansweredBody') };
+  if (phase === 'held') {
+    ending = {
+      emoji: '🌿',
+      title: t('rescue.heldTitle'),
+      body: t('rescue.waited', { time: format.exactSpan(timeWaited(session)) }),
+    };
+  } else if (phase === 'smoked') {
+    ending = { emoji: '🍃', title: loggedLine(session, t, format), body: t('rescue.smokedBody') };
+  }
+  // After a cigarette, the trigger sheet speaks instead.
+  const spoken = phase === 'smoked' ? null : `${ending.title}. ${ending.body}`;
+  useEffect(() => {
+    if (spoken) announce(spoken);
+  }, [spoken]);
+
+  return (
+    <Screen
+      title={t('rescue.title')}
+      onBack={onLeave}
+      dock={
+        <>
+          {/* This takes the answers' place, so the second half of a double tap lands on nothing. */}
+          <View style={styles.total}>
+            {wholeMinutes(totalMs) > 0 && (
+              <Words type="small" tone="muted" centred>
+                {t('rescue.total', { time: format.exactSpan(totalMs) })}
+              </Words>
+            )}
+          </View>
+          <ButtonRow>
+            {phase === 'held' && <Button look="tinted" label={t('rescue.waitMore')} onPress={onWaitMore} />}
+            <Button testID="rescue-done" look="tinted" label={t('common.done')} onPress={onLeave} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <View testID="rescue-outcome" style={[styles.ending, phase !== 'smoked' && styles.centred]}>
+        <Emoji symbol={ending.emoji} size={48} />
+        <Words type="title" level={2} centred>
+          {ending.title}
+        </Words>
+        <Words tone="muted" centred>
+          {ending.body}
+        </Words>
+        {phase === 'held' && home && home.lastSmokedAt !== null && (
+          <Card style={styles.timer}>
+            <IntervalTimer testID="rescue-interval" since={home.lastSmokedAt} currentGap={home.currentGap} />
+          </Card>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  ending: { flexGrow: 1, alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
+  centred: { justifyContent: 'center' },
+  timer: { alignSelf: 'stretch', marginTop: SPACE.xl },
+  total: { minHeight: 56, justifyContent: 'center' },
+});

@@ -1,0 +1,86 @@
+/** The dialogs that change or remove the goal and the baseline. */
+import { BASELINE_RANGE, GOAL_RANGE, type WholeRange } from '@interval/records';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow } from '../../components/common/Button';
+import { Dialog } from '../../components/common/Dialog';
+import { Field, ProblemLine } from '../../components/common/Field';
+import { useNumberField } from '../../hooks/useNumberField';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { useSubmit } from '../../hooks/useSubmit';
+
+interface Closable {
+  onClose: () => void;
+}
+
+/** `suggested` is filled in, but nothing changes until Save. */
+export function GoalDialog({ suggested, onClose }: Closable & { suggested?: number }): ReactElement {
+  const { intervalGoalMin } = useSettings();
+  const { setGoal } = useServices().pacing;
+  return (
+    <NumberDialog
+      subject="goal"
+      range={GOAL_RANGE}
+      current={intervalGoalMin}
+      suggested={suggested}
+      save={setGoal}
+      onClose={onClose}
+    />
+  );
+}
+
+export function BaselineDialog({ onClose }: Closable): ReactElement {
+  const { baselinePerDay: current } = useSettings();
+  const { changeSettings } = useServices();
+  const save = (baselinePerDay: number | null): Promise<void> => changeSettings({ baselinePerDay });
+  return (
+    <NumberDialog subject="baseline" range={BASELINE_RANGE} current={current} save={save} onClose={onClose} />
+  );
+}
+
+interface NumberDialogProps extends Closable {
+  subject: 'goal' | 'baseline';
+  range: WholeRange;
+  current: number | null;
+  suggested?: number;
+  save: (value: number | null) => Promise<void>;
+}
+
+function NumberDialog({
+  subject,
+  range,
+  current,
+  suggested,
+  save,
+  onClose,
+}: NumberDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const field = useNumberField(suggested ?? current, range);
+  const submit = useSubmit(save, onClose);
+  const saveTyped = (): void => {
+    const value = field.read();
+    if (value !== undefined) submit.run(value);
+  };
+  return (
+    <Dialog title={t(`${subject}.title`)} onCancel={onClose}>
+      <Field
+        autoFocus
+        selectTextOnFocus
+        label={t(`${subject}.label`)}
+        hint={t(`${subject}.hint`)}
+        onSubmitEditing={saveTyped}
+        {...field.input}
+      />
+      <ProblemLine text={submit.problem} />
+      <ButtonRow>
+        <Button look="tinted" label={t('common.cancel')} onPress={onClose} />
+        <Button label={t('common.save')} onPress={saveTyped} />
+      </ButtonRow>
+      {current !== null && (
+        <Button look="plain" label={t(`${subject}.remove`)} onPress={() => submit.run(null)} />
+      )}
+    </Dialog>
+  );
+}

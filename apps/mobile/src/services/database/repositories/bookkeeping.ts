@@ -1,0 +1,27 @@
+/** Small values that must commit together with the data they describe. */
+import type { Sql } from '../sql';
+
+interface Bookkeeping {
+  /** What the summaries were worked out under, and the start of the day they reach. */
+  summarised: { basis: string; through: number };
+}
+
+export async function readMark<Name extends keyof Bookkeeping>(
+  sql: Sql,
+  name: Name,
+): Promise<Bookkeeping[Name] | null> {
+  const [row] = await sql.all<{ value: string }>('SELECT value FROM bookkeeping WHERE name = ?', name);
+  return row ? (JSON.parse(row.value) as Bookkeeping[Name]) : null;
+}
+
+export function writeMark<Name extends keyof Bookkeeping>(
+  sql: Sql,
+  name: Name,
+  value: Bookkeeping[Name],
+): Promise<void> {
+  return sql.run(
+    'INSERT OR REPLACE INTO bookkeeping (name, value) VALUES (?, ?)',
+    name,
+    JSON.stringify(value),
+  );
+}

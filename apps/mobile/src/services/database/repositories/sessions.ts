@@ -1,0 +1,56 @@
+/** Rescue sessions. Rows are in the order they began, whatever the clock said. */
+import type { RescueSession } from '@interval/records';
+import { type Bounds, type RescueTally, timeWaited } from '@interval/rules';
+
+import { oneRow, type Sql } from '../sql';
+import { defineTable } from '../table';
+
+const COLUMNS = {
+  id: 'key',
+  startedAt: 'plain',
+  durationMin: 'plain',
+  extendedMin: 'plain',
+  idleMs: 'plain',
+  outcome: 'plain',
+  endedAt: 'plain',
+  entryId: 'plain',
+} as const;
+
+const sessionTable = defineTable<RescueSession>('sessions', COLUMNS);
+/** The time waited is stored too, so that SQLite can add it up. */
+const withTimeWaited = defineTable<RescueSession & { waitedMs: number }>('sessions', {
+  ...COLUMNS,
+  waitedMs: 'plain',
+});
+
+export function saveSessions(sql: Sql, sessions: readonly RescueSession[]): Promise<void> {
+  return withTimeWaited.save(
+    sql,
+    sessions.map((session) => ({ ...session, waitedMs: timeWaited(session) })),
+  );
+}
+
+export function newestSessions(sql: Sql, limit: number): Promise<RescueSession[]> {
+  return sessionTable.select(sql, 'ORDER BY rowid DESC LIMIT ?', limit);
+}
+
+/** Only the newest session can be running. */
+export async function newestSession(sql: Sql): Promise<RescueSession | null> {
+  return (await newestSessions(sql, 1))[0] ?? null;
+}
+
+export async function hasHeldSession(sql: Sql): Promise<boolean> {
+  return (await sql.all("SELECT 1 FROM sessions WHERE outcome = 'held' LIMIT 1")).length > 0;
+}
+
+const ALL_TIME: Bounds = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER };
+
+export function tallySessions(sql: Sql, { start, end }: Bounds = ALL_TIME): Promise<RescueTally> {
+  return oneRow<RescueTally>(
+    sql,
+    `SELECT total(outcome = 'held') AS held, total(outcome = 'smoked') AS smoked, total(waitedMs) AS waitedMs
+     FROM sessions WHERE outcome IN ('held', 'smoked') AND startedAt >= ? AND startedAt < ?`,
+    start,
+    end,
+  );
+}

@@ -1,0 +1,39 @@
+/** Known days and personal bests: worked out from the log and kept, so that no screen reads all of it. */
+import type { DayKey } from '@interval/records';
+import { dayKey, type Gap, type KnownTally, type LoggedDay } from '@interval/rules';
+
+import { oneRow, type Sql } from '../sql';
+import { defineTable } from '../table';
+
+const knownDayTable = defineTable<{ day: DayKey; count: number }>('known_days', {
+  day: 'key',
+  count: 'plain',
+});
+export const bestTable = defineTable<Gap>('personal_bests', { to: 'key', from: 'plain' });
+
+export async function dropSummariesSince(sql: Sql, start: number): Promise<void> {
+  await sql.run('DELETE FROM known_days WHERE day >= ?', dayKey(start));
+  await sql.run('DELETE FROM personal_bests WHERE "to" >= ?', start);
+}
+
+export function saveKnownDays(sql: Sql, days: readonly LoggedDay[]): Promise<void> {
+  const known = days.filter((day) => day.known);
+  return knownDayTable.save(
+    sql,
+    known.map((day) => ({ day: day.key, count: day.instants.length })),
+  );
+}
+
+/** Known days after the first logged day. `limit` stops the count early where only "enough" matters. */
+export function tallyKnownDays(sql: Sql, firstSmokedAt: number, limit = -1): Promise<KnownTally> {
+  return oneRow<KnownTally>(
+    sql,
+    'SELECT count(*) AS days, total(count) AS cigarettes FROM (SELECT count FROM known_days WHERE day > ? LIMIT ?)',
+    dayKey(firstSmokedAt),
+    limit,
+  );
+}
+
+export async function currentBest(sql: Sql): Promise<Gap | null> {
+  return (await bestTable.select(sql, 'ORDER BY "to" DESC LIMIT 1'))[0] ?? null;
+}

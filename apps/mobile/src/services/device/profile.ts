@@ -1,0 +1,12 @@
+/** What the device says about place, calendar and language. */
+import type { Weekday } from '@interval/rules';
+
+export interface DeviceProfile {
+  /** The zone that this JavaScript runtime's dates are in. */
+  zone: string;
+  weekStartsOn: Weekday;
+  uses24HourClock: boolean;
+  region: string | null;
+  /** Most preferred first, such as `pt-BR`. */
+  languageTags: string[];
+}

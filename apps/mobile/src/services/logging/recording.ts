@@ -1,0 +1,53 @@
+/** The steps that every way of logging a cigarette shares. */
+import type { EntrySource, RescueSession, SmokeEntry } from '@interval/records';
+import { answerDelay, DUPLICATE_WINDOW, fallsInDelay } from '@interval/rules';
+
+import { entriesIn, entryTable } from '../database/repositories/entries';
+import { newestSession, saveSessions } from '../database/repositories/sessions';
+import type { Reading, Writing } from '../ledger/ledger';
+
+/** What the trigger sheet needs to know about a cigarette just logged. */
+export interface Receipt {
+  entry: SmokeEntry;
+  /** False when a delay's answer only linked an entry that was already there. Undo then keeps it. */
+  created: boolean;
+  possibleDuplicate: boolean;
+  /** The delay that this cigarette answered. */
+  session: RescueSession | null;
+}
+
+export function newEntry(id: string, source: EntrySource, at: number): SmokeEntry {
+  return { id, smokedAt: at, createdAt: at, source, triggerIds: [], note: '', updatedAt: at, deleted: false };
+}
+
+/** Entries less than a minute from `at`. */
+export function entriesNear({ sql }: Reading, at: number): Promise<SmokeEntry[]> {
+  return entriesIn(sql, { start: at - DUPLICATE_WINDOW + 1, end: at + DUPLICATE_WINDOW });
+}
+
+export async function addEntry({ sql, touch }: Writing, entry: SmokeEntry): Promise<void> {
+  await entryTable.save(sql, [entry]);
+  touch(entry.smokedAt);
+}
+
+export async function changeEntry(
+  { sql, now, touch }: Writing,
+  before: SmokeEntry,
+  change: Partial<Pick<SmokeEntry, 'smokedAt' | 'triggerIds' | 'note' | 'deleted'>>,
+): Promise<SmokeEntry> {
+  const after = { ...before, ...change, updatedAt: now };
+  await entryTable.save(sql, [after]);
+  if (after.smokedAt !== before.smokedAt || after.deleted !== before.deleted)
+    touch(Math.min(before.smokedAt, after.smokedAt));
+  return after;
+}
+
+/** Adds a cigarette logged as it happened, and returns the running delay that it answers, if any. */
+export async function addLiveEntry(writing: Writing, entry: SmokeEntry): Promise<RescueSession | null> {
+  await addEntry(writing, entry);
+  const session = await newestSession(writing.sql);
+  if (session?.outcome !== 'running' || !fallsInDelay(session, entry.smokedAt)) return null;
+  const answered = answerDelay(session, 'smoked', entry.smokedAt, entry.id);
+  await saveSessions(writing.sql, [answered]);
+  return answered;
+}

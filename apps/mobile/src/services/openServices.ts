@@ -1,0 +1,110 @@
+/** Makes every service, once, from the device's edges. */
+import type { Settings, Trigger } from '@interval/records';
+
+import { translatorFor } from '../i18n/languages';
+import { type Ads, createAds } from './ads/ads';
+import { prepareDatabase } from './database/migrations';
+import { allTriggers } from './database/repositories/triggers';
+import type { DeviceEdges } from './device/edges';
+import type { DeviceProfile } from './device/profile';
+import { createLedger } from './ledger/ledger';
+import { createListeners } from './listeners';
+import { createQuickLog, type QuickLog } from './logging/quickLog';
+import { createPacing, type Pacing } from './pace/pacing';
+import { createAlertKeeper } from './reminders/alertKeeper';
+import { type Alerts, createAlerts } from './reminders/alerts';
+import type { AlertText } from './reminders/reminders';
+import { type HomeReport, homeReport } from './reports/homeReport';
+import { type ProgressReport, progressReport } from './reports/progressReport';
+import { createDelays, type Delays } from './rescue/delays';
+import { openSettingsFile } from './settings/settingsFile';
+
+export interface Services {
+  now: () => number;
+  settings: () => Settings;
+  profile: () => DeviceProfile;
+  changeSettings: (change: Partial<Settings>) => Promise<void>;
+  /** Called after every change to the log or the settings. */
+  onChange: (listener: () => void) => () => void;
+  /** For when only time has passed: closes an unanswered delay and evaluates achievements. */
+  catchUp: () => Promise<void>;
+  /** For a return to the foreground: also reads the device and its alerts again. */
+  resume: () => Promise<void>;
+  reports: {
+    home: () => Promise<HomeReport>;
+    progress: () => Promise<ProgressReport>;
+  };
+  triggers: { list: () => Promise<Trigger[]> };
+  quickLog: QuickLog;
+  delays: Delays;
+  alerts: Alerts;
+  pacing: Pacing;
+  ads: Ads;
+}
+
+export async function openServices(edges: DeviceEdges): Promise<Services> {
+  const { now, newId, reminders } = edges;
+  await edges.followZone();
+  const [sql, settingsFile] = await Promise.all([edges.connect(), openSettingsFile(edges.storage)]);
+  await prepareDatabase(sql);
+
+  let currentProfile = edges.readProfile();
+  const profile = (): DeviceProfile => currentProfile;
+  const settings = settingsFile.current;
+  const changes = createListeners();
+
+  const text = (): AlertText => {
+    const t = translatorFor(settings().locale, profile().languageTags);
+    return {
+      title: t('alert.title'),
+      body: t('alert.body'),
+      channel: t('alert.channel'),
+      held: t('rescue.held'),
+      smoked: t('rescue.smoked'),
+    };
+  };
+  const keeper = createAlertKeeper({ reminders, now, text, switchedOn: () => settings().notificationsOn });
+
+  const ledger = createLedger({
+    sql,
+    now,
+    settings,
+    profile,
+    onCommit(newest) {
+      keeper.follow(newest);
+      changes.tell();
+    },
+  });
+
+  // A disk too full to write can still be read, and nothing here is the user's to lose.
+  const catchUp = (): Promise<void> => ledger.catchUp().catch(() => changes.tell());
+
+  async function changeSettings(change: Partial<Settings>): Promise<void> {
+    await settingsFile.save(change);
+    await catchUp();
+  }
+
+  await catchUp();
+
+  return {
+    now,
+    settings,
+    profile,
+    changeSettings,
+    onChange: changes.add,
+    catchUp,
+    async resume() {
+      await edges.followZone();
+      currentProfile = edges.readProfile();
+      keeper.distrust();
+      await catchUp();
+    },
+    reports: { home: () => ledger.read(homeReport), progress: () => ledger.read(progressReport) },
+    triggers: { list: () => ledger.read((reading) => allTriggers(reading.sql)) },
+    quickLog: createQuickLog(ledger, newId),
+    delays: createDelays(ledger, newId),
+    alerts: createAlerts({ reminders, keeper, text, changeSettings }),
+    pacing: createPacing({ ledger, now, changeSettings }),
+    ads: createAds({ settings, region: () => profile().region, changeSettings }),
+  };
+}

@@ -1,0 +1,49 @@
+/** The user's answers about their goal and about empty days. */
+import type { DayKey, EmptyDayAnswer, Settings } from '@interval/records';
+import { dayStartOf, type PaceCard } from '@interval/rules';
+
+import { dayAnswerTable, removeDayAnswers } from '../database/repositories/timeline';
+import type { Sql } from '../database/sql';
+import type { Ledger } from '../ledger/ledger';
+
+export interface Pacing {
+  /** Null removes the goal. Either way, no suggestion follows for a week. */
+  setGoal: (minutes: number | null) => Promise<void>;
+  stay: (card: PaceCard) => Promise<void>;
+  answerEmptyDays: (days: readonly DayKey[], answer: EmptyDayAnswer) => Promise<void>;
+  /** Takes an answer back, so that the days are unknown again. */
+  forgetEmptyDays: (days: readonly DayKey[]) => Promise<void>;
+  dismissEmptyDays: (days: readonly DayKey[]) => Promise<void>;
+}
+
+interface PacingParts {
+  ledger: Ledger;
+  now: () => number;
+  changeSettings: (change: Partial<Settings>) => Promise<void>;
+}
+
+export function createPacing({ ledger, now, changeSettings }: PacingParts): Pacing {
+  const changeDays = (days: readonly DayKey[], change: (sql: Sql) => Promise<void>): Promise<void> =>
+    ledger.write(({ sql, touch }) => {
+      days.forEach((day) => touch(dayStartOf(day)));
+      return change(sql);
+    });
+
+  return {
+    setGoal: (minutes) => changeSettings({ intervalGoalMin: minutes, paceAnsweredAt: now() }),
+    stay: (card) =>
+      changeSettings({
+        paceAnsweredAt: now(),
+        ...(card.kind === 'easier' && { easierOfferedFor: card.goalMin }),
+      }),
+    answerEmptyDays: (days, answer) =>
+      changeDays(days, (sql) =>
+        dayAnswerTable.save(
+          sql,
+          days.map((day) => ({ day, answer })),
+        ),
+      ),
+    forgetEmptyDays: (days) => changeDays(days, (sql) => removeDayAnswers(sql, days)),
+    dismissEmptyDays: (days) => changeSettings({ emptyDaysDismissedThrough: days.at(-1) ?? null }),
+  };
+}

@@ -1,0 +1,71 @@
+/** Everything Home shows, from about a week of the log. */
+import { BACKDATE_LIMIT_DAYS } from '@interval/records';
+import {
+  type Bounds,
+  dayStart,
+  type EmptyRun,
+  emptyRunToAsk,
+  type Figures,
+  figuresOf,
+  isLongestSoFar,
+  isVouchedFor,
+  NOTICING_DAYS,
+  openGap,
+  type PaceCard,
+  paceCard,
+} from '@interval/rules';
+
+import { currentBest, tallyKnownDays } from '../database/repositories/summaries';
+import { type LogWindow, readDays, readExtent } from '../database/repositories/timeline';
+import type { Reading } from '../ledger/ledger';
+
+export type HomeCard = PaceCard | ({ kind: 'comeback' } & EmptyRun);
+
+export interface HomeReport {
+  lastSmokedAt: number | null;
+  /** `unvouched`: it reaches over days that may just not have been logged. */
+  currentGap: 'ordinary' | 'unvouched' | 'longestSoFar';
+  today: Bounds & { instants: number[] };
+  figures: Figures;
+  /** At most one. */
+  card: HomeCard | null;
+}
+
+/** The past week, reaching further back when a run of empty days began before it. */
+async function readRecent({ sql, now }: Reading): Promise<LogWindow> {
+  const end = dayStart(now, 1);
+  const recent = await readDays(sql, { start: dayStart(now, -8), end }, now);
+  const { previous } = recent.slice;
+  if (previous === null || recent.days[0]?.instants.length) return recent;
+  return readDays(
+    sql,
+    { start: Math.max(dayStart(previous), dayStart(now, -BACKDATE_LIMIT_DAYS)), end },
+    now,
+  );
+}
+
+export async function homeReport(reading: Reading): Promise<HomeReport> {
+  const { sql, now, settings } = reading;
+  const extent = await readExtent(sql);
+  const { slice, days } = await readRecent(reading);
+  const today = { start: dayStart(now), end: dayStart(now, 1), instants: days.at(-1)?.instants ?? [] };
+  const figures = figuresOf(days.slice(-1));
+  if (!extent) return { lastSmokedAt: null, currentGap: 'ordinary', today, figures, card: null };
+
+  const open = extent.lastSmokedAt <= now ? openGap(slice, now) : null;
+  const unvouched = open !== null && !isVouchedFor(open, slice.answers);
+  const longest = isLongestSoFar(open, slice.answers, await currentBest(sql));
+
+  const run = emptyRunToAsk(
+    { days, startedAt: extent.firstCreatedAt, dismissedThrough: settings.emptyDaysDismissedThrough },
+    now,
+  );
+  const known = await tallyKnownDays(sql, extent.firstSmokedAt, NOTICING_DAYS);
+  return {
+    lastSmokedAt: extent.lastSmokedAt,
+    currentGap: unvouched ? 'unvouched' : longest ? 'longestSoFar' : 'ordinary',
+    today,
+    figures,
+    card: run ? { kind: 'comeback', ...run } : paceCard({ days, knownDays: known.days, settings }, now),
+  };
+}

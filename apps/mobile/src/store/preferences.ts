@@ -1,0 +1,35 @@
+/** The stored settings and the device's profile, mirrored for the screens. */
+import { DEFAULT_SETTINGS, type Settings } from '@interval/records';
+import { create } from 'zustand';
+
+import { createFormat, type Format } from '../i18n/format';
+import { formattingTag, i18n, resolveLanguage } from '../i18n/languages';
+import type { DeviceProfile } from '../services/device/profile';
+
+interface Preferences {
+  settings: Settings;
+  profile: DeviceProfile | null;
+  format: Format;
+}
+
+export const usePreferences = create<Preferences>(() => ({
+  settings: DEFAULT_SETTINGS,
+  profile: null,
+  format: createFormat(i18n.t, 'en', true, Date.now),
+}));
+
+export function mirrorPreferences(settings: Settings, profile: DeviceProfile, now: () => number): void {
+  const before = usePreferences.getState();
+  if (
+    JSON.stringify([settings.locale, profile]) !== JSON.stringify([before.settings.locale, before.profile])
+  ) {
+    const language = resolveLanguage(settings.locale, profile.languageTags);
+    void i18n.changeLanguage(language);
+    const tag = formattingTag(language, profile.languageTags);
+    usePreferences.setState({
+      profile,
+      format: createFormat(i18n.getFixedT(language), tag, profile.uses24HourClock, now),
+    });
+  }
+  if (settings !== before.settings) usePreferences.setState({ settings });
+}

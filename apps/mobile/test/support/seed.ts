@@ -1,0 +1,32 @@
+/** Puts a history on a test device, as if it had been logged at the time. Launch the app afterwards. */
+import { randomUUID } from 'node:crypto';
+
+import type { DayAnswer, RescueSession, SmokeEntry } from '@interval/records';
+
+import { prepareDatabase } from '../../src/services/database/migrations';
+import { entryTable } from '../../src/services/database/repositories/entries';
+import { saveSessions } from '../../src/services/database/repositories/sessions';
+import { dayAnswerTable } from '../../src/services/database/repositories/timeline';
+import { inTransaction } from '../../src/services/database/sql';
+import { newEntry } from '../../src/services/logging/recording';
+import type { TestDevice } from './testDevice';
+
+export interface History {
+  /** A time, or a time with other fields. */
+  entries?: (number | (Partial<SmokeEntry> & { smokedAt: number }))[];
+  sessions?: RescueSession[];
+  answers?: DayAnswer[];
+}
+
+export async function seed({ sql }: TestDevice, { entries = [], sessions = [], answers = [] }: History) {
+  await prepareDatabase(sql);
+  const rows = entries
+    .map((entry) => (typeof entry === 'number' ? { smokedAt: entry } : entry))
+    .map((fields) => ({ ...newEntry(randomUUID(), 'quick', fields.smokedAt), ...fields }));
+  await inTransaction(sql, async () => {
+    await entryTable.save(sql, rows);
+    await saveSessions(sql, sessions);
+    await dayAnswerTable.save(sql, answers);
+    await sql.exec("DELETE FROM bookkeeping WHERE name = 'summarised'");
+  });
+}

@@ -1,0 +1,123 @@
+/** A phone for tests: real SQLite, with a clock, storage and alerts that outlive a kill of the app. */
+import { randomUUID } from 'node:crypto';
+
+import Database from 'better-sqlite3';
+
+import { currentZone } from '../../../../testing/zone';
+import type { Sql } from '../../src/services/database/sql';
+import type { DeviceEdges, KeyValueStore } from '../../src/services/device/edges';
+import type { DeviceProfile } from '../../src/services/device/profile';
+import { openServices } from '../../src/services/openServices';
+import { createRecordingReminders } from './recordingReminders';
+
+export interface TestDeviceOptions {
+  /** A fixed clock, moved with `device.setTime`. Without it the device follows Date.now. */
+  now?: number;
+  /** A database file. Without it the database is in memory, and still outlives a kill. */
+  file?: string;
+  profile?: Partial<DeviceProfile>;
+  /** Stored before the first launch, on top of a finished onboarding. Null is a fresh install. */
+  settings?: object | null;
+}
+
+export const ONBOARDED = { onboardedAt: 1, disclaimerAccepted: true, adConsentStatus: 'denied' };
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
+
+export function createTestDevice({
+  now: fixedNow,
+  file = ':memory:',
+  profile = {},
+  settings = {},
+}: TestDeviceOptions = {}) {
+  const now = () => fixedNow ?? Date.now();
+  const database = new Database(file);
+  const stored = new Map<string, string>();
+  if (settings) stored.set('settings', JSON.stringify({ ...ONBOARDED, ...settings }));
+  const { centre, reminders } = createRecordingReminders(now);
+  let life = 0;
+
+  const sql: Sql = {
+    exec: async (script) => void database.exec(script),
+    run: async (statement, ...values) => void database.prepare(statement).run(values),
+    all: async (query, ...values) => database.prepare(query).all(values),
+  };
+  const storage: KeyValueStore = {
+    getItem: async (key) => stored.get(key) ?? null,
+    setItem: async (key, value) => void stored.set(key, value),
+    getAllKeys: async () => [...stored.keys()],
+    multiRemove: async (keys) => keys.forEach((key) => stored.delete(key)),
+  };
+
+  /** Passes each call by `device.beforeCall`, and refuses those from an app that has been killed. */
+  function guarded<Edge extends object>(name: string, edge: Edge): Edge {
+    const born = life;
+    const guard =
+      (method: string, call: (...args: unknown[]) => unknown) =>
+      async (...args: unknown[]) => {
+        if (born === life) await device.beforeCall?.(`${name}.${method}`, args);
+        if (born !== life) throw new Error('The app was killed');
+        return call(...args);
+      };
+    return Object.fromEntries(
+      Object.entries(edge).map(([method, call]) => [method, guard(method, call)]),
+    ) as Edge;
+  }
+
+  const device = {
+    database,
+    /** The database without the guard, for seeding. */
+    sql,
+    stored,
+    alerts: centre,
+    profile,
+    now,
+    /** Sees every call to SQLite, storage and alerts, such as `sql.run`. Throw to fail it, or kill the app. */
+    beforeCall: null as null | ((name: string, args: unknown[]) => unknown),
+
+    setTime(time: number) {
+      centre.deliverDue();
+      fixedNow = time;
+      centre.deliverDue();
+    },
+    wait: (ms: number) => device.setTime(now() + ms),
+
+    /** Ends the app where it stands. An open transaction is lost, as it would be. */
+    kill() {
+      life += 1;
+      if (database.inTransaction) database.exec('ROLLBACK');
+    },
+
+    /** The edges for one run of the app. Any earlier run is killed. */
+    edges(): DeviceEdges {
+      device.kill();
+      const connection = guarded('sql', sql);
+      return {
+        now,
+        newId: randomUUID,
+        connect: async () => connection,
+        storage: guarded('storage', storage),
+        readProfile: () => ({
+          zone: currentZone(),
+          weekStartsOn: 1,
+          uses24HourClock: true,
+          region: 'GB',
+          languageTags: ['en-GB'],
+          ...device.profile,
+        }),
+        followZone: async () => undefined,
+        reminders: { ...guarded('reminders', reminders), onResponse: reminders.onResponse },
+      };
+    },
+    launch: () => openServices(device.edges()),
+
+    entries: () => database.prepare('SELECT * FROM entries WHERE deleted = 0 ORDER BY smokedAt').all(),
+    sessions: () => database.prepare('SELECT * FROM sessions ORDER BY rowid').all(),
+    unlocked: () =>
+      database
+        .prepare('SELECT key FROM achievements WHERE unlockedAt IS NOT NULL ORDER BY key')
+        .pluck()
+        .all(),
+  };
+  return device;
+}
