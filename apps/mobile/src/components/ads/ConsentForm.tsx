@@ -3,38 +3,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '../common/Button';
+import { Card } from '../common/Card';
 import { Words } from '../common/Words';
 
-export function ConsentQuestion(): ReactElement {
+export function ConsentForm({ onChoose }: { onChoose: (accepted: boolean) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
+    <Card>
       <Words>{t('consent.body')}</Words>
       <Words type="small" tone="muted">
         {t('consent.noNetwork')}
       </Words>
-    </>
-  );
-}
-
-export function ConsentAnswers({ onChoose }: { onChoose: (accepted: boolean) => void }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ButtonRow>
-      <Button
-        testID="consent-decline"
-        look="tinted"
-        size="large"
-        label={t('consent.decline')}
-        onPress={() => onChoose(false)}
-      />
-      <Button
-        testID="consent-accept"
-        look="tinted"
-        size="large"
-        label={t('consent.accept')}
-        onPress={() => onChoose(true)}
-      />
-    </ButtonRow>
+      <ButtonRow>
+        <Button
+          testID="consent-decline"
+          look="tinted"
+          label={t('consent.decline')}
+          onPress={() => onChoose(false)}
+        />
+        <Button
+          testID="consent-accept"
+          look="tinted"
+          label={t('consent.accept')}
+          onPress={() => onChoose(true)}
+        />
+      </ButtonRow>
+    </Card>
   );
 }

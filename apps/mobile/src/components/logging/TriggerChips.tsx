@@ -37,5 +37,5 @@ export function TriggerChips({ triggers, chosen, keep = chosen, onToggle }: Trig
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  chip: { minWidth: '30%' },
+  chip: { minWidth: '31%' },
 });

@@ -19,6 +19,8 @@ import { TriggerChips } from './TriggerChips';
 interface TriggerSheetProps {
   receipt: Receipt;
   triggers: readonly Trigger[];
+  /** The screen behind already says that it was logged. */
+  confirmed: boolean;
   onToggle: (triggerId: string) => void;
   onUndo: () => void;
   onClose: () => void;
@@ -30,6 +32,7 @@ const RISE = { duration: 180 };
 export function TriggerSheet({
   receipt,
   triggers,
+  confirmed,
   onToggle,
   onUndo,
   onClose,
@@ -63,7 +66,7 @@ export function TriggerSheet({
         >
           <View style={styles.header}>
             <Words type="strong" style={styles.title}>
-              {title}
+              {confirmed ? t('sheet.prompt') : title}
             </Words>
             <Button look="plain" label={t('common.undo')} onPress={onUndo} />
             <IconButton icon="x" label={t('common.close')} onPress={onClose} />
@@ -74,7 +77,7 @@ export function TriggerSheet({
               <Words type="small">{t('sheet.duplicateHint')}</Words>
             </View>
           )}
-          {triggers.some(({ hidden }) => !hidden) && (
+          {!confirmed && triggers.some(({ hidden }) => !hidden) && (
             <Words type="small" tone="muted">
               {t('sheet.prompt')}
             </Words>

@@ -3,7 +3,7 @@ import { BASELINE_RANGE, GOAL_RANGE } from '@interval/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConsentAnswers, ConsentQuestion } from '../../components/ads/ConsentForm';
+import { ConsentForm } from '../../components/ads/ConsentForm';
 import { Button } from '../../components/common/Button';
 import { Card, NoteCard } from '../../components/common/Card';
 import { Field } from '../../components/common/Field';
@@ -116,9 +116,10 @@ function ConsentStep(): ReactElement {
   const { t } = useTranslation();
   const { chooseConsent } = useOnboarding();
   return (
-    <Screen dock={<ConsentAnswers onChoose={chooseConsent} />}>
+    <Screen>
       <StepHeading step="consent" title={t('consent.title')} />
-      <ConsentQuestion />
+      {/* Away from the dock, where a double tap on the last step would answer it. */}
+      <ConsentForm onChoose={chooseConsent} />
     </Screen>
   );
 }

@@ -17,6 +17,7 @@ function Overlays(): ReactElement | null {
   const focused = useIsFocused();
   const receipt = useUi((ui) => ui.receipt);
   const notice = useUi((ui) => ui.notice);
+  const watchedDelayId = useUi((ui) => ui.watchedDelayId);
   const triggers = useTriggers();
   const { toggleTag, undo } = useReceiptActions();
   if (!focused) return null;
@@ -27,6 +28,7 @@ function Overlays(): ReactElement | null {
         key={receipt.entry.id}
         receipt={receipt}
         triggers={triggers}
+        confirmed={receipt.session?.id === watchedDelayId}
         onToggle={(triggerId) => toggleTag(receipt.entry.id, triggerId)}
         onUndo={() => undo(receipt)}
         onClose={() => showReceipt(null)}

@@ -1,0 +1,207 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+
+import { at } from '../../../../testing/zone';
+import {
+  foreground,
+  jumpTo,
+  openApp,
+  present,
+  relaunch,
+  settle,
+  shown,
+  tap,
+  value,
+  wait,
+} from '../support/renderApp';
+
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
+
+const spoken = () =>
+  jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mock.calls.map(([text]) => text);
+const outcomes = (device) => device.sessions().map(({ outcome }) => outcome);
+const later = (time: string) => () => jest.setSystemTime(at(`2027-02-10 ${time}`));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  for (const call of [Haptics.impactAsync, Haptics.notificationAsync, KeepAwake.activateKeepAwakeAsync]) {
+    jest.mocked(call).mockResolvedValue();
+  }
+});
+
+test('acceptance 5: rescue held, from the alert of an app that was killed', async () => {
+  const device = await openApp();
+  await tap('home-rescue');
+  await tap('rescue-delay-2');
+  expect([value('rescue-countdown'), value('rescue-end'), present('ad-banner')]).toEqual([
+    '2:00',
+    'until 12:02',
+    false,
+  ]);
+
+  await relaunch(device, async () => {
+    later('12:02')();
+    const [alert] = device.alerts.showing();
+    expect(alert.text).toMatchObject({ title: 'Your timer has ended', held: 'I made it' });
+    await device.alerts.tap({ id: alert.id, answer: 'held' });
+  });
+  expect([outcomes(device), device.unlocked()]).toEqual([['held'], ['first_rescue_held']]);
+  expect([shown('You made it'), shown('You waited 2 min.'), device.alerts.showing()]).toEqual([
+    true,
+    true,
+    [],
+  ]);
+});
+
+test('acceptance 6: rescue smoked', async () => {
+  const device = await openApp();
+  await tap('home-delay-5');
+  await jumpTo('2027-02-10 12:03:20');
+  const smoked = screen.getByTestId('rescue-smoked');
+  fireEvent.press(smoked);
+  fireEvent.press(smoked);
+  await settle();
+  expect(device.entries()).toMatchObject([{ source: 'rescue_fail', smokedAt: at('2027-02-10 12:03:20') }]);
+  expect(device.sessions()).toMatchObject([{ outcome: 'smoked', entryId: device.entries()[0].id }]);
+  expect([shown('You waited 3 min 20 s. Logged.'), present('trigger-sheet')]).toEqual([true, true]);
+  expect(device.alerts.pending()).toEqual([]);
+});
+
+test('under 30 s it says only "Logged.", and Undo resumes against the original end', async () => {
+  const device = await openApp();
+  await tap('home-delay-5');
+  await wait(29_000);
+  await tap('rescue-smoked');
+  expect([shown('Logged.'), shown(/You waited/)]).toEqual([true, false]);
+  await wait(4000);
+  await tap('Undo');
+  expect([value('rescue-countdown'), device.entries()]).toEqual(['4:27', []]);
+  expect(device.alerts.pending()).toMatchObject([{ at: at('2027-02-10 12:05') }]);
+});
+
+test('leaving keeps it running: Home shows the time left, then the question', async () => {
+  await openApp();
+  await tap('home-delay-2');
+  await tap('Back');
+  await wait(40_000);
+  expect([shown('Delay running: 1:20 left'), present('home-delay-2')]).toEqual([true, false]);
+  await jumpTo('2027-02-10 12:02');
+  expect(shown('Your delay is over. How did it go?')).toBe(true);
+  expect(Haptics.notificationAsync).toHaveBeenCalledTimes(1);
+  await tap('home-rescue');
+  expect(shown('How did it go?')).toBe(true);
+});
+
+test('a cold start returns to the countdown, then the question, then nothing', async () => {
+  const device = await openApp();
+  await tap('home-delay-5');
+  await relaunch(device, later('12:03'));
+  expect(value('rescue-countdown')).toBe('2:00');
+  await relaunch(device, later('12:34:59'));
+  expect([shown('How did it go?'), present('rescue-held')]).toEqual([true, true]);
+  await wait(1000);
+  expect([shown('No answer recorded'), present('rescue-held')]).toEqual([true, false]);
+  await relaunch(device);
+  expect([present('home-delay-5'), outcomes(device)]).toEqual([true, ['abandoned']]);
+});
+
+test('a tap on the body of the alert only opens the question, and an old alert does nothing', async () => {
+  const device = await openApp();
+  await tap('home-delay-2');
+  const [{ id }] = device.alerts.pending();
+  await relaunch(device, () => (later('12:03')(), device.alerts.tap({ id, answer: null })));
+  expect([shown('How did it go?'), outcomes(device)]).toEqual([true, ['running']]);
+
+  await tap('rescue-held');
+  await tap('Wait a little more');
+  await tap('rescue-delay-10');
+  await relaunch(device, () => device.alerts.tap({ id, answer: 'smoked' }));
+  expect([value('rescue-countdown'), outcomes(device), device.entries()]).toEqual([
+    '10:00',
+    ['held', 'running'],
+    [],
+  ]);
+});
+
+test('a screen reader hears the start, an extension and the end, and nothing between', async () => {
+  await openApp();
+  await tap('home-delay-2');
+  await wait(20_000);
+  await tap('rescue-add');
+  await tap('rescue-delay-2');
+  await jumpTo('2027-02-10 12:04');
+  expect(spoken()).toEqual([
+    'Delay started. It ends at 12:02.',
+    'Time added. It now ends at 12:04.',
+    'The delay is over. How did it go?',
+  ]);
+});
+
+test('breathing is 4 s in and 6 s out, can be turned off, and the screen stays awake until the end', async () => {
+  const device = await openApp();
+  await tap('home-delay-2');
+  const words = [];
+  for (const step of [3800, 200, 5800, 200]) {
+    await wait(step);
+    words.push(shown('Breathe in') ? 'in' : shown('Breathe out') && 'out');
+  }
+  expect(words).toEqual(['in', 'out', 'out', 'in']);
+  await tap('Breathing guide');
+  expect([shown(/Breathe/), JSON.parse(device.stored.get('settings')).breathingOn]).toEqual([false, false]);
+
+  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(KeepAwake.deactivateKeepAwake).not.toHaveBeenCalled();
+  await jumpTo('2027-02-10 12:02');
+  expect(KeepAwake.deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+test('with permission denied the countdown works, and allowing it later sets the alert', async () => {
+  const device = await openApp();
+  device.alerts.access = 'blocked';
+  await tap('home-delay-2');
+  await wait(1000);
+  expect([value('rescue-countdown'), shown(/The end alert is off/), device.alerts.pending()]).toEqual([
+    '1:59',
+    true,
+    [],
+  ]);
+
+  device.alerts.access = 'inexact';
+  await foreground();
+  expect([shown(/may come a few minutes late/), device.alerts.pending().length]).toEqual([true, 1]);
+  await tap('Open settings');
+  expect(device.alerts.calls).toContainEqual(['openSettings', 'inexact']);
+});
+
+test('a clock set back ends the countdown and asks', async () => {
+  await openApp();
+  await tap('home-delay-5');
+  await jumpTo('2027-02-10 11:00');
+  expect([value('rescue-countdown'), shown(/The clock was set back/), present('rescue-held')]).toEqual([
+    '0:00',
+    true,
+    true,
+  ]);
+});
+
+test('a log on Home settles the delay, and the record shows the rate and the minutes', async () => {
+  const device = await openApp({ entries: [at('2027-02-10 11:00')] });
+  for (const end of ['12:05', '12:10', '12:15']) {
+    await tap('home-delay-5');
+    await jumpTo(`2027-02-10 ${end}`);
+    await tap('rescue-held');
+    if (end === '12:05') expect(value('rescue-interval')).toBe('1:05:00');
+    await tap('Done');
+    await jumpTo(`2027-02-10 ${end}`);
+  }
+  await tap('home-delay-5');
+  await tap('Back');
+  await jumpTo('2027-02-10 12:17');
+  await tap('home-log');
+  expect([shown('You waited 2 min. Logged.'), device.entries().length]).toEqual([true, 2]);
+  await tap('home-rescue');
+  expect([value('rescue-rate'), value('rescue-waited')]).toEqual(['3 of 4', '17']);
+});

@@ -1,0 +1,129 @@
+/** Chromium at phone size, with a profile that outlives closing the browser. */
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+
+import { type BrowserContext, chromium, type Page } from '@playwright/test';
+import Database from 'better-sqlite3';
+
+import { type History, seed } from '../../apps/mobile/test/support/seed';
+import { createTestDevice, ONBOARDED } from '../../apps/mobile/test/support/testDevice';
+import { at, setZone } from '../../testing/zone';
+import { readDatabaseFiles, replaceDatabase } from './browserStorage';
+import type { Site } from './site';
+
+export const ZONE = 'Europe/London';
+export const NOW = '2027-02-10 12:00';
+setZone(ZONE);
+
+const executablePath =
+  process.env.CHROMIUM ??
+  (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
+    .find(existsSync);
+
+export interface Conditions {
+  /** Where the clock starts; it then runs. Null leaves the real clock. */
+  time?: string | null;
+  zone?: string;
+  locale?: string;
+  colorScheme?: 'light' | 'dark';
+  reducedMotion?: 'reduce' | 'no-preference';
+  viewport?: { width: number; height: number };
+  deviceScaleFactor?: number;
+  textScale?: number;
+  permissions?: string[];
+}
+
+export interface Contents extends History {
+  settings?: object;
+  /** Run on the database before the browser gets it. */
+  sql?: string;
+}
+
+export type Phone = ReturnType<typeof createPhone>;
+
+export function createPhone(site: Site) {
+  const profile = mkdtempSync(join(tmpdir(), 'interval-'));
+  let conditions: Conditions = {};
+  let context: BrowserContext | null = null;
+
+  const phone = {
+    page: null as unknown as Page,
+    errors: [] as string[],
+    requests: [] as string[],
+    id: (testID: string) => phone.page.getByTestId(testID).filter({ visible: true }),
+    text: (text: string | RegExp) => phone.page.getByText(text, { exact: true }).filter({ visible: true }),
+    button: (name: string | RegExp) => phone.page.getByRole('button', { name, exact: true }).last(),
+
+    /** Closes the browser if it is open, and starts it again on a blank page. */
+    async boot(changed: Conditions = {}) {
+      await context?.close();
+      conditions = { ...conditions, ...changed };
+      const { time = NOW, zone = ZONE, textScale = 1, ...options } = conditions;
+      context = await chromium.launchPersistentContext(profile, {
+        executablePath,
+        args: ['--disable-quic', `--blink-settings=defaultFontSize=${16 * textScale}`],
+        viewport: { width: 360, height: 640 },
+        locale: 'en-GB',
+        timezoneId: zone,
+        ...options,
+      });
+      context.on('request', (request) => phone.requests.push(request.url()));
+      if (time !== null) await context.clock.install({ time: at(time) });
+      phone.page = context.pages()[0];
+      phone.page.on('pageerror', (error) => phone.errors.push(error.message));
+    },
+
+    async load() {
+      await phone.page.goto(site.origin);
+      await phone.page.getByRole('heading').first().waitFor();
+    },
+
+    /** Starts the browser afresh, with whatever it stored before. */
+    async open(changed: Conditions = {}) {
+      await phone.boot(changed);
+      await phone.load();
+    },
+
+    /** Opens the app past onboarding, with this history. */
+    async openWith({ settings, sql, ...history }: Contents = {}, changed: Conditions = {}) {
+      await phone.open(changed);
+      const device = createTestDevice();
+      await seed(device, history);
+      device.database.exec(sql ?? '');
+      await phone.putDatabase(device.database.serialize());
+      await phone.page.evaluate(
+        (text) => localStorage.setItem('settings', text),
+        JSON.stringify({ ...ONBOARDED, ...settings }),
+      );
+      await phone.jumpTo(conditions.time === undefined ? NOW : conditions.time);
+      await phone.load();
+    },
+
+    jumpTo: async (time: string | null) => void (time && (await phone.page.clock.setSystemTime(at(time)))),
+
+    /** Stops the date at this time. Timers and animations still run. */
+    freezeAt: (time: string) => phone.page.clock.setFixedTime(at(time)),
+
+    putDatabase: (bytes: Buffer) => replaceDatabase(phone.page, site, bytes),
+
+    /** Leaves the app, and reads what it stored. */
+    async stored() {
+      const files = await readDatabaseFiles(phone.page, site);
+      const database = files.find(({ isDatabase }) => isDatabase)?.bytes;
+      const storage = await phone.page.evaluate(() => JSON.stringify(localStorage));
+      return {
+        rows: (query: string) => new Database(database).prepare(query).all(),
+        everything: Buffer.concat([...files.map(({ bytes }) => bytes), Buffer.from(storage)]),
+      };
+    },
+
+    async discard() {
+      await context?.close();
+      rmSync(profile, { recursive: true, force: true });
+    },
+  };
+  return phone;
+}
