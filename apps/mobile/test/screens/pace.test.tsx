@@ -57,7 +57,7 @@ test('a harder week gets the real numbers and an easier goal', async () => {
   await tap('Try 30 min');
   expect(goalOn(device)).toBe(30);
   await tap('tab-progress');
-  expect(value('baseline-count')).toBe('240 cigarettes over 8 days');
+  expect(value('baseline-count')).toBe('30 a day over 8 days');
 });
 
 test('after empty days: one question, no credit until "Didn\'t smoke", and Undo', async () => {
@@ -95,7 +95,7 @@ test('Progress on Monday morning claims nothing, and shows the gap behind a badg
   await tap('tab-progress');
   expect(screen.getByLabelText('Average. This week so far: 4 h 48 m. Last week: 1 h 12 m')).toBeOnTheScreen();
   expect(screen.getByLabelText('Usual gap. This week so far: 48 min. Last week: 48 min')).toBeOnTheScreen();
-  expect(value('week-verdict')).toMatch(/needs three full days/);
+  expect(value('week-verdict')).toMatch(/once this week has three full days/);
   expect([inside('badge-gap_4h', '22:12 to 07:00'), inside('badge-week_avg_up_10', /Unlocked/)]).toEqual([
     true,
     false,

@@ -62,11 +62,11 @@ function BadgeTile({
   const format = useFormat();
   const palette = usePalette();
   const styles = useStyles();
-  const width = useTextScale() > 1.3 ? '100%' : '48%';
+  const flexBasis = useTextScale() > 1.3 ? '100%' : '40%';
   const { key, unlockedAt, progressValue, gapFrom: from, gapTo: to } = achievement;
   const unlocked = unlockedAt !== null;
   return (
-    <View accessible testID={`badge-${key}`} style={[styles.tile, { width }]}>
+    <View accessible testID={`badge-${key}`} style={[styles.tile, { flexBasis }]}>
       {unlocked && <LinearGradient colors={[palette.tint, palette.card]} style={styles.gradient} />}
       <View style={!unlocked && styles.dimmed}>
         <Emoji symbol={EMOJI[key]} size={32} />
@@ -88,8 +88,9 @@ function BadgeTile({
 }
 
 const useStyles = themedStyles((palette) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACE.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   tile: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: SPACE.xs,
     padding: SPACE.md,

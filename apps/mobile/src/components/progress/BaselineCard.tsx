@@ -31,19 +31,20 @@ export function BaselineCard({ baseline, known, onSetBaseline }: BaselineCardPro
   }
   const fewer = fewerThanBaseline(known, baseline);
   const days = t('progress.overDays', { count: known.days });
+  const perDay = format.number(known.cigarettes / known.days);
   const headline =
     fewer > 0
       ? t('progress.fewer', { n: format.number(fewer), days })
       : fewer === 0
         ? t('progress.level', { days })
-        : t('progress.counted', { cigarettes: t('common.cigarettes', { count: known.cigarettes }), days });
+        : t('progress.counted', { perDay, days });
   return (
     <Card title={t('progress.baselineTitle')}>
       <Words type="figure" testID="baseline-count" tone={fewer > 0 ? 'green' : 'text'}>
         {headline}
       </Words>
       <Words type="small" tone="muted">
-        {t('progress.baselineDetail', { perDay: format.number(known.cigarettes / known.days), baseline })}
+        {t('progress.baselineDetail', { perDay, baseline })}
       </Words>
     </Card>
   );

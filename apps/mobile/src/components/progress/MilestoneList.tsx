@@ -11,8 +11,6 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Words } from '../common/Words';
 
-const SHOWN_AT_FIRST = 6;
-
 interface Stop {
   title: string;
   detail: string;
@@ -51,7 +49,10 @@ export function MilestoneList({ timeline, recordGap }: MilestoneListProps): Reac
     };
   };
   const { reached, upcoming } = timeline;
-  const stops: Stop[] = reached.slice(0, showAll ? undefined : SHOWN_AT_FIRST).map(describe);
+  // Most early bests are one night a few minutes longer than the last, so only the standing one shows at first.
+  const standingBest = reached.find(({ kind }) => kind === 'best');
+  const listed = reached.filter((each) => showAll || each.kind !== 'best' || each === standingBest);
+  const stops = listed.map(describe);
   if (recordGap) stops.unshift({ title: bestTitle(recordGap), detail: t('milestones.growing') });
   if (upcoming) {
     const detail = t('milestones.coming', { date: format.date(upcoming.at, 'full') });
@@ -76,7 +77,7 @@ export function MilestoneList({ timeline, recordGap }: MilestoneListProps): Reac
           </View>
         </View>
       ))}
-      {!showAll && reached.length > SHOWN_AT_FIRST && (
+      {listed.length < reached.length && (
         <Button look="plain" size="small" label={t('milestones.showAll')} onPress={() => setShowAll(true)} />
       )}
     </Card>

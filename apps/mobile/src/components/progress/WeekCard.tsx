@@ -11,6 +11,18 @@ import { Card, Divider } from '../common/Card';
 import { UsualGapLine } from '../common/UsualGapLine';
 import { Words } from '../common/Words';
 
+function whyNoComparison(
+  thisWeek: WeekFigures,
+  lastWeek: WeekFigures,
+): 'noneSmoked' | 'countsOnly' | 'earlyInWeek' | 'tooEarly' {
+  const weeks = [thisWeek, lastWeek];
+  if (thisWeek.count === 0 && weeks.some(({ count, daysLogged }) => count === 0 && daysLogged > 0))
+    return 'noneSmoked';
+  if (weeks.every(({ usualMs }) => usualMs === null) && weeks.some(({ count }) => count >= 3))
+    return 'countsOnly';
+  return lastWeek.daysLogged > 3 ? 'earlyInWeek' : 'tooEarly';
+}
+
 export function WeekCard({ thisWeek, lastWeek, change }: WeeklyView): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -34,11 +46,7 @@ export function WeekCard({ thisWeek, lastWeek, change }: WeeklyView): ReactEleme
     [t('figures.daysLogged'), ({ daysLogged }) => String(daysLogged)],
   ];
   const heads = [t('progress.thisWeek'), t('progress.lastWeek')];
-  const noGaps = weeks.every(({ usualMs }) => usualMs === null);
-  const countsOnly = weeks.some(({ count, usualMs }) => count >= 3 && usualMs === null) && noGaps;
-  const noneSmoked =
-    thisWeek.count === 0 && weeks.some(({ count, daysLogged }) => count === 0 && daysLogged > 0);
-  const verdict = change?.trend ?? (noneSmoked ? 'noneSmoked' : countsOnly ? 'countsOnly' : 'tooEarly');
+  const verdict = change?.trend ?? whyNoComparison(thisWeek, lastWeek);
   const labelStyle = labelsOnTop ? styles.labelOnTop : styles.cell;
 
   return (

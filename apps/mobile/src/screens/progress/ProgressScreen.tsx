@@ -21,19 +21,26 @@ export function ProgressScreen(): ReactElement {
   const query = useProgressReport();
   const [editingBaseline, setEditingBaseline] = useState(false);
   const report = query.isError ? undefined : query.data;
+  const wins = (
+    <>
+      <SectionTitle>{t('wins.title')}</SectionTitle>
+      <WinsFeed wins={report?.wins ?? []} />
+    </>
+  );
   return (
     <Screen inTabs title={t('tabs.progress')}>
       {report ? (
         <>
+          {/* For someone in their longest gap yet, that is the news, and the weekly gaps are not. */}
+          {report.recordGap && wins}
           <WeekCard {...report.weekly} />
-          <TrendCard weeks={report.weekly.trend} />
+          {!report.recordGap && <TrendCard weeks={report.weekly.trend} />}
           <BaselineCard
             baseline={baselinePerDay}
             known={report.known}
             onSetBaseline={() => setEditingBaseline(true)}
           />
-          <SectionTitle>{t('wins.title')}</SectionTitle>
-          <WinsFeed wins={report.wins} />
+          {!report.recordGap && wins}
           <SectionTitle>{t('badges.title')}</SectionTitle>
           <BadgeGrid achievements={report.achievements} hasBaseline={Boolean(baselinePerDay)} />
           <SectionTitle>{t('milestones.title')}</SectionTitle>

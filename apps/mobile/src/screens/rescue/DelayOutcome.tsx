@@ -65,7 +65,7 @@ export function DelayOutcome({ session, phase, onLeave, onWaitMore }: DelayOutco
         </>
       }
     >
-      <View testID="rescue-outcome" style={[styles.ending, phase !== 'smoked' && styles.centred]}>
+      <View testID="rescue-outcome" style={[styles.ending, phase === 'smoked' && styles.aboveSheet]}>
         <Emoji symbol={ending.emoji} size={48} />
         <Words type="title" level={2} centred>
           {ending.title}
@@ -84,8 +84,8 @@ export function DelayOutcome({ session, phase, onLeave, onWaitMore }: DelayOutco
 }
 
 const styles = StyleSheet.create({
-  ending: { flexGrow: 1, alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
-  centred: { justifyContent: 'center' },
+  ending: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  aboveSheet: { paddingBottom: 3 * SPACE.huge },
   timer: { alignSelf: 'stretch', marginTop: SPACE.xl },
   total: { minHeight: 56, justifyContent: 'center' },
 });
