@@ -3,7 +3,7 @@ import { type Achievement, ACHIEVEMENT_KEYS, type AchievementKey } from '@interv
 
 import { wholeMinutes } from './calendar';
 import type { LoggedDay } from './days';
-import { allGaps, totalLength } from './figures';
+import { allGaps, figuresOf, totalLength } from './figures';
 import { type Gap, gapLength } from './gaps';
 
 export const ACHIEVEMENT_TARGETS: Record<AchievementKey, number> = {
@@ -90,15 +90,20 @@ function bestWeeklyRise(days: readonly LoggedDay[]): number {
   for (let start = 0; start + 14 <= days.length; start += 7) {
     const pair = days.slice(start, start + 14);
     if (!pair.every((day) => day.known)) continue;
-    const before = allGaps(pair.slice(0, 7));
-    const after = allGaps(pair.slice(7));
-    if (before.length < 2 || after.length < 2 || totalLength(before) === 0) continue;
-    // Cross-multiplied whole numbers: as floats, 55 falls short of 50 * 1.1.
-    const rise =
-      Math.floor((100 * totalLength(after) * before.length) / (totalLength(before) * after.length)) - 100;
-    // The log's first week lacks a night, which alone makes the second look a few percent wider.
-    const isFirstWeek = before.length < pair.slice(0, 7).flatMap((day) => day.instants).length;
-    if (!isFirstWeek || rise >= ACHIEVEMENT_TARGETS.week_avg_up_10) best = Math.max(best, rise);
+    const before = pair.slice(0, 7);
+    const after = pair.slice(7);
+    const rise = averageRise(before, after);
+    // The log's first day has no night before it, which alone makes the second week look wider.
+    const opensLog = before.some((day) => day.gaps.length < day.instants.length);
+    best = Math.max(best, opensLog ? Math.min(rise, averageRise(before.slice(1), after.slice(1))) : rise);
   }
   return best;
+}
+
+function averageRise(beforeDays: readonly LoggedDay[], afterDays: readonly LoggedDay[]): number {
+  if (!figuresOf(beforeDays).averageMs || !figuresOf(afterDays).averageMs) return 0;
+  const before = allGaps(beforeDays);
+  const after = allGaps(afterDays);
+  // Cross-multiplied whole numbers: as floats, 55 falls short of 50 * 1.1.
+  return Math.floor((100 * totalLength(after) * before.length) / (totalLength(before) * after.length)) - 100;
 }

@@ -27,10 +27,12 @@ export interface Bounds {
   end: number;
 }
 
+/** Date arithmetic starts from noon, an hour that daylight saving never skips. */
+const noonOf = (at: number): number => new Date(at).setHours(12);
+
 /** The first instant of the day `offset` days from `at`; 01:00 where daylight saving skips midnight. */
 export function dayStart(at: number, offset = 0): number {
-  const noon = new Date(at).setHours(12);
-  return startOfDay(addDays(noon, offset)).getTime();
+  return startOfDay(addDays(noonOf(at), offset)).getTime();
 }
 
 export function dayKey(at: number): DayKey {
@@ -47,16 +49,17 @@ export function daysBetween(earlier: number, later: number): number {
 
 /** The period that holds `at`, or the one `offset` periods from it. */
 export function periodBounds(kind: PeriodKind, at: number, weekStartsOn: Weekday, offset = 0): Bounds {
+  const noon = noonOf(at);
   const startOf = (steps: number): number => {
     switch (kind) {
       case 'day':
         return dayStart(at, steps);
       case 'week':
-        return dayStart(startOfWeek(at, { weekStartsOn }).getTime(), 7 * steps);
+        return dayStart(startOfWeek(noon, { weekStartsOn }).getTime(), 7 * steps);
       case 'month':
-        return startOfMonth(addMonths(at, steps)).getTime();
+        return startOfMonth(addMonths(noon, steps)).getTime();
       case 'year':
-        return startOfYear(addMonths(at, 12 * steps)).getTime();
+        return startOfYear(addMonths(noon, 12 * steps)).getTime();
     }
   };
   return { start: startOf(offset), end: startOf(offset + 1) };

@@ -46,11 +46,11 @@ export function figuresOf(days: readonly LoggedDay[]): Figures {
 const FEWEST_DAYS_TO_SPEAK = 3;
 
 /**
- * The usual gap that encouragement may rest on: at least three finished days with entries,
+ * The usual gap that encouragement may rest on: at least three finished days that have one,
  * none of them stretched by days that went unlogged.
  */
 export function settledUsualGap(days: readonly LoggedDay[]): number | null {
-  const sound = days.filter((day) => day.known && day.vouched && day.instants.length > 0);
+  const sound = days.filter((day) => day.known && day.vouched && usualGaps([day]).length > 0);
   return sound.length >= FEWEST_DAYS_TO_SPEAK ? figuresOf(sound).usualMs : null;
 }
 

@@ -49,9 +49,9 @@ const SHORTEST_DAY = 22 * HOUR;
 /** A gap over empty days is real only if the user said "didn't smoke" in it, and never "didn't log". */
 export function isVouchedFor(gap: Gap, answers: DayAnswers): boolean {
   if (gapLength(gap) < SHORTEST_DAY) return true;
-  const closingDay = dayStart(gap.to);
-  const given: (EmptyDayAnswer | undefined)[] = [];
-  for (let day = dayStart(gap.from, 1); day < closingDay; day = dayStart(day, 1))
-    given.push(answers.get(dayKey(day)));
-  return given.length === 0 || (given.includes('didnt_smoke') && !given.includes('didnt_log'));
+  const opening = dayKey(gap.from);
+  const closing = dayKey(gap.to);
+  if (dayKey(dayStart(gap.from, 1)) >= closing) return true;
+  const given = [...answers].filter(([day]) => day > opening && day < closing).map(([, answer]) => answer);
+  return given.includes('didnt_smoke') && !given.includes('didnt_log');
 }

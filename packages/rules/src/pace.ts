@@ -55,8 +55,8 @@ export function paceCard({ days, knownDays, settings }: PaceFacts, now: number):
 
   const week = lastSevenDays(days, now);
   const usualMs = settledUsualGap(week);
-  // After a day without a cigarette, the week's gaps no longer describe this person.
-  if (usualMs === null || week.at(-1)?.answer === 'didnt_smoke') return null;
+  // After an empty day, answered or not, the week's gaps may no longer describe this person.
+  if (usualMs === null || !week.at(-1)?.instants.length) return null;
   const usualMin = Math.round(usualMs / MINUTE);
 
   if (goalMin !== null && usualMin < goalMin) {

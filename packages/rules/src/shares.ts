@@ -13,6 +13,7 @@ export interface TriggerShare extends TriggerUse {
 export function triggerShares(uses: readonly TriggerUse[]): TriggerShare[] {
   const total = uses.reduce((sum, use) => sum + use.uses, 0);
   return uses
+    .filter((use) => use.uses > 0)
     .map((use) => ({ ...use, percent: Math.round((100 * use.uses) / total) }))
     .sort((a, b) => b.uses - a.uses);
 }

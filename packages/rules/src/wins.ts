@@ -1,6 +1,6 @@
 /** Small wins: only things that are true of the log, and none that an unlogged day could produce. */
-import { MINUTE } from './calendar';
-import { lastSevenDays, type LoggedDay } from './days';
+import { DAY, MINUTE } from './calendar';
+import { lastSevenDays, type LoggedDay, LONG_BREAK } from './days';
 import { allGaps, compareUsualGap, figuresOf, type GapChange, usualGaps } from './figures';
 import { type Gap, gapLength, longestOf } from './gaps';
 
@@ -22,8 +22,10 @@ export interface WinFacts {
   /** At least two weeks of days, through today. */
   days: readonly LoggedDay[];
   thisWeek: readonly LoggedDay[];
-  /** The seven days after the first logged day. */
+  /** The first seven days of full logging. */
   firstWeek: readonly LoggedDay[];
+  /** When the first entry was made. */
+  startedAt: number;
   /** The growing gap, where it is the longest on record. */
   recordGap: Gap | null;
   heldThisWeek: number;
@@ -34,19 +36,26 @@ export interface WinFacts {
 
 export function smallWins(facts: WinFacts, now: number): SmallWin[] {
   const { days, recordGap, heldThisWeek, waitedMs, daysLogged } = facts;
-  const smokeFree = lastSevenDays(days, now).filter((day) => day.answer === 'didnt_smoke').length;
   const wins: (SmallWin | null)[] = [
     recordGap && { kind: 'longestSoFar', gap: recordGap },
-    smokeFree > 0 ? { kind: 'smokeFreeDays', count: smokeFree } : null,
+    smokeFreeDays(facts, now),
     recordGap ? null : gapTrend(facts, now),
     laterFirst(days, now),
     recordGap ? null : longestThisWeek(facts.thisWeek),
     heldThisWeek > 0 ? { kind: 'heldDelays', count: heldThisWeek } : null,
     waitedMs >= MINUTE ? { kind: 'waited', ms: waitedMs } : null,
-    cameBack(days),
+    cameBack(facts),
     daysLogged > 0 ? { kind: 'daysLogged', count: daysLogged } : null,
   ];
   return wins.filter((win) => win !== null);
+}
+
+function smokeFreeDays({ days, recordGap }: WinFacts, now: number): SmallWin | null {
+  const week = lastSevenDays(days, now);
+  // Someone who has stopped is asked weekly. In between, the count would shrink while their gap grows.
+  if (recordGap && !week.at(-1)?.known) return null;
+  const count = week.filter((day) => day.answer === 'didnt_smoke').length;
+  return count > 0 ? { kind: 'smokeFreeDays', count } : null;
 }
 
 function gapTrend({ days, firstWeek }: WinFacts, now: number): SmallWin | null {
@@ -59,18 +68,24 @@ function gapTrend({ days, firstWeek }: WinFacts, now: number): SmallWin | null {
   return weekly?.trend === 'steady' ? { kind: 'steady', change: weekly } : null;
 }
 
-/** "First" is the cigarette that ends the day's long break, so it holds for night shifts too. */
+/** "First" is the day's first cigarette after a long break, so it holds for night shifts too. */
+const firstOf = (day: LoggedDay): number | undefined =>
+  day.gaps.find((gap) => gapLength(gap) >= LONG_BREAK)?.to;
+
+/** How much later `at` is than `other` on the clock face, the short way round: 23:55 is before 00:05. */
+function laterOnClock(at: number, other: number): number {
+  const timeOfDay = (date: Date): number => (date.getHours() * 60 + date.getMinutes()) * MINUTE;
+  return ((timeOfDay(new Date(at)) - timeOfDay(new Date(other)) + 1.5 * DAY) % DAY) - DAY / 2;
+}
+
 function laterFirst(days: readonly LoggedDay[], now: number): SmallWin | null {
-  const timeOfFirst = ({ longBreak, vouched }: LoggedDay): number[] => {
-    if (!longBreak || !vouched) return [];
-    const first = new Date(longBreak.to);
-    return [(first.getHours() * 60 + first.getMinutes()) * MINUTE];
-  };
   const today = days.at(-1);
-  const earlier = lastSevenDays(days, now).flatMap(timeOfFirst);
-  if (!today?.longBreak || earlier.length < 3) return null;
-  const byMs = (timeOfFirst(today)[0] ?? 0) - Math.max(...earlier);
-  return byMs >= NOTICEABLY_LATER ? { kind: 'laterFirst', at: today.longBreak.to, byMs } : null;
+  const at = today?.vouched ? firstOf(today) : undefined;
+  const week = lastSevenDays(days, now);
+  const earlier = week.flatMap((day) => firstOf(day) ?? []);
+  if (at === undefined || earlier.length < 3 || week.some((day) => day.answer === 'didnt_smoke')) return null;
+  const byMs = Math.min(...earlier.map((other) => laterOnClock(at, other)));
+  return byMs >= NOTICEABLY_LATER ? { kind: 'laterFirst', at, byMs } : null;
 }
 
 function longestThisWeek(week: readonly LoggedDay[]): SmallWin | null {
@@ -83,7 +98,8 @@ function longestThisWeek(week: readonly LoggedDay[]): SmallWin | null {
   return { kind: 'longestThisWeek', gap, longBreaksAside: gap !== figuresOf(week).longest };
 }
 
-function cameBack(days: readonly LoggedDay[]): SmallWin | null {
-  const day = days.slice(-7).findLast(({ vouched }) => !vouched);
+/** Empty days before the app was in use, as a backdated entry leaves, are no absence. */
+function cameBack({ days, startedAt }: WinFacts): SmallWin | null {
+  const day = days.slice(-7).findLast(({ vouched, start }) => !vouched && start > startedAt);
   return day ? { kind: 'cameBack', at: day.start } : null;
 }

@@ -1,6 +1,7 @@
 /** Brings known days, personal bests and achievements up to date, reading only the weeks that can have changed. */
 import {
   dayStart,
+  dayStartOf,
   evaluateAchievements,
   gapsOf,
   groupDays,
@@ -18,8 +19,15 @@ import {
   dropSummariesSince,
   saveKnownDays,
 } from '../database/repositories/summaries';
-import { readExtent, readSlice } from '../database/repositories/timeline';
+import { firstAnsweredDay, type LogExtent, readExtent, readSlice } from '../database/repositories/timeline';
+import type { Sql } from '../database/sql';
 import type { Reading } from './ledger';
+
+/** An answer can be older than every entry, once those before it are deleted. */
+async function firstOnRecord(sql: Sql, extent: LogExtent | null): Promise<number> {
+  const answered = await firstAnsweredDay(sql);
+  return Math.min(extent?.firstSmokedAt ?? Infinity, answered ? dayStartOf(answered) : Infinity);
+}
 
 export async function summarise({ sql, now, settings, profile }: Reading, touched: number): Promise<void> {
   const { baselinePerDay } = settings;
@@ -27,7 +35,9 @@ export async function summarise({ sql, now, settings, profile }: Reading, touche
   const today = dayStart(now);
   const mark = await readMark(sql, 'summarised');
   const afresh = mark?.basis !== basis;
-  const since = afresh ? -Infinity : dayStart(Math.min(mark.through, touched, now));
+  const extent = await readExtent(sql);
+  const changedFrom = afresh ? await firstOnRecord(sql, extent) : Math.min(mark.through, touched);
+  const since = dayStart(Math.min(changedFrom, now));
 
   if (afresh) {
     await sql.exec(
@@ -37,15 +47,10 @@ export async function summarise({ sql, now, settings, profile }: Reading, touche
     await dropSummariesSince(sql, since);
   }
 
-  const extent = await readExtent(sql);
   // The week before is needed too, for the weekly badge and a run of days.
-  const { start } = periodBounds(
-    'week',
-    Math.max(since, extent?.firstSmokedAt ?? now),
-    profile.weekStartsOn,
-    -1,
-  );
-  const slice = await readSlice(sql, { start, end: Number.MAX_SAFE_INTEGER });
+  const { start } = periodBounds('week', since, profile.weekStartsOn, -1);
+  // With the clock set back, the log runs on past today.
+  const slice = await readSlice(sql, { start, end: Math.max(now, extent?.lastSmokedAt ?? now) + 1 });
   const days = groupDays(slice, { start, end: dayStart(now, 1) }, now);
   const gaps = gapsOf(slice);
 

@@ -5,6 +5,7 @@ import { dayStartOf, type PaceCard } from '@interval/rules';
 import { dayAnswerTable, removeDayAnswers } from '../database/repositories/timeline';
 import type { Sql } from '../database/sql';
 import type { Ledger } from '../ledger/ledger';
+import { type HomeCard, homeReport } from '../reports/homeReport';
 
 export interface Pacing {
   /** Null removes the goal. Either way, no suggestion follows for a week. */
@@ -22,6 +23,15 @@ interface PacingParts {
   changeSettings: (change: Partial<Settings>) => Promise<void>;
 }
 
+/**
+ * A harder stretch gets one easier offer, so answering it also covers an easier goal taken from it.
+ * A step is suggested only once that stretch is over.
+ */
+function offerMemory(card: HomeCard | null, goalMin: number | null): Partial<Settings> {
+  if (card?.kind === 'step') return { easierOfferedFor: null };
+  return card?.kind === 'easier' ? { easierOfferedFor: Math.min(goalMin ?? Infinity, card.goalMin) } : {};
+}
+
 export function createPacing({ ledger, now, changeSettings }: PacingParts): Pacing {
   const changeDays = (days: readonly DayKey[], change: (sql: Sql) => Promise<void>): Promise<void> =>
     ledger.write(({ sql, touch }) => {
@@ -30,12 +40,15 @@ export function createPacing({ ledger, now, changeSettings }: PacingParts): Paci
     });
 
   return {
-    setGoal: (minutes) => changeSettings({ intervalGoalMin: minutes, paceAnsweredAt: now() }),
-    stay: (card) =>
-      changeSettings({
+    async setGoal(minutes) {
+      const { card } = await ledger.read(homeReport);
+      await changeSettings({
+        intervalGoalMin: minutes,
         paceAnsweredAt: now(),
-        ...(card.kind === 'easier' && { easierOfferedFor: card.goalMin }),
-      }),
+        ...offerMemory(card, minutes),
+      });
+    },
+    stay: (card) => changeSettings({ paceAnsweredAt: now(), ...offerMemory(card, null) }),
     answerEmptyDays: (days, answer) =>
       changeDays(days, (sql) =>
         dayAnswerTable.save(

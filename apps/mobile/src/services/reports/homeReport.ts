@@ -31,12 +31,13 @@ export interface HomeReport {
   card: HomeCard | null;
 }
 
-/** The past week, reaching further back when a run of empty days began before it. */
+/** The past week, reaching further back when a run of unanswered empty days began before it. */
 async function readRecent({ sql, now }: Reading): Promise<LogWindow> {
   const end = dayStart(now, 1);
   const recent = await readDays(sql, { start: dayStart(now, -8), end }, now);
   const { previous } = recent.slice;
-  if (previous === null || recent.days[0]?.instants.length) return recent;
+  const [oldest] = recent.days;
+  if (previous === null || oldest?.instants.length || oldest?.answer) return recent;
   return readDays(
     sql,
     { start: Math.max(dayStart(previous), dayStart(now, -BACKDATE_LIMIT_DAYS)), end },

@@ -6,6 +6,7 @@ import {
   type Gap,
   isLongestSoFar,
   type KnownTally,
+  type LoggedDay,
   milestoneTimeline,
   openGap,
   periodBounds,
@@ -20,7 +21,7 @@ import {
 import { achievementTable } from '../database/repositories/achievements';
 import { tallySessions } from '../database/repositories/sessions';
 import { bestTable, tallyKnownDays } from '../database/repositories/summaries';
-import { readDays, readExtent } from '../database/repositories/timeline';
+import { firstSmokedFrom, type LogExtent, readDays, readExtent } from '../database/repositories/timeline';
 import type { Reading } from '../ledger/ledger';
 
 export interface ProgressReport {
@@ -34,33 +35,38 @@ export interface ProgressReport {
   recordGap: Gap | null;
 }
 
-export async function progressReport({
-  sql,
-  now,
-  profile: { weekStartsOn },
-}: Reading): Promise<ProgressReport> {
+/** Seven days from the first one logged after the app came into use. Backdated entries do not move it. */
+async function readFirstWeek({ sql, now }: Reading, extent: LogExtent | null): Promise<LoggedDay[]> {
+  const begun = extent && Math.max(extent.firstCreatedAt, extent.firstSmokedAt);
+  const first = begun === null ? null : await firstSmokedFrom(sql, dayStart(begun, 1));
+  if (first === null) return [];
+  return (await readDays(sql, { start: dayStart(first), end: dayStart(first, 7) }, now)).days;
+}
+
+export async function progressReport(reading: Reading): Promise<ProgressReport> {
+  const { sql, now } = reading;
+  const { weekStartsOn } = reading.profile;
   const { start } = periodBounds('week', now, weekStartsOn, 1 - TREND_WEEKS);
   const week = periodBounds('week', now, weekStartsOn);
   const { slice, days } = await readDays(sql, { start, end: dayStart(now, 1) }, now);
   const extent = await readExtent(sql);
   const first = extent?.firstSmokedAt ?? now;
-  const firstWeek = await readDays(sql, { start: dayStart(first, 1), end: dayStart(first, 8) }, now);
   const known = await tallyKnownDays(sql, first);
   const bests = await bestTable.select(sql, 'ORDER BY "to"');
   const achievements = await achievementTable.select(sql);
 
   const open = extent && extent.lastSmokedAt <= now ? openGap(slice, now) : null;
   const recordGap = isLongestSoFar(open, slice.answers, bests.at(-1) ?? null) ? open : null;
-  const loggedToday = Boolean(days.at(-1)?.instants.length);
-  const startedBeforeToday = first < dayStart(now);
+  const todayAddsADay = first < dayStart(now) && Boolean(days.at(-1)?.instants.length);
   const facts = {
     days,
     thisWeek: daysIn(days, week),
-    firstWeek: firstWeek.days,
+    firstWeek: await readFirstWeek(reading, extent),
+    startedAt: extent?.firstCreatedAt ?? now,
     recordGap,
     heldThisWeek: (await tallySessions(sql, week)).held,
     waitedMs: (await tallySessions(sql)).waitedMs,
-    daysLogged: Number(startedBeforeToday) + known.days + Number(loggedToday),
+    daysLogged: extent ? 1 + known.days + Number(todayAddsADay) : 0,
   };
   return {
     weekly: weeklyView(days, weekStartsOn, now),

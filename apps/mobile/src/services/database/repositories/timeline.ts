@@ -14,6 +14,15 @@ export function removeDayAnswers(sql: Sql, days: readonly DayKey[]): Promise<voi
   );
 }
 
+export async function firstAnsweredDay(sql: Sql): Promise<DayKey | null> {
+  return (await oneRow<{ day: DayKey | null }>(sql, 'SELECT min(day) AS day FROM day_answers')).day;
+}
+
+export async function firstSmokedFrom(sql: Sql, start: number): Promise<number | null> {
+  const query = 'SELECT min(smokedAt) AS at FROM entries WHERE deleted = 0 AND smokedAt >= ?';
+  return (await oneRow<{ at: number | null }>(sql, query, start)).at;
+}
+
 export interface LogExtent {
   firstSmokedAt: number;
   lastSmokedAt: number;
@@ -39,11 +48,13 @@ export async function readSlice(sql: Sql, { start, end }: Bounds): Promise<LogSl
        (SELECT json_group_array(smokedAt) FROM
          (SELECT smokedAt FROM entries WHERE deleted = 0 AND smokedAt >= ? AND smokedAt < ? ORDER BY smokedAt)) AS instants,
        (SELECT json_group_array(json_array(day, answer)) FROM day_answers
-         WHERE day >= date(coalesce(previous, ?) / 1000, 'unixepoch', '-1 day')) AS answers
+         WHERE day >= date(coalesce(previous, ?) / 1000, 'unixepoch', '-1 day')
+           AND day <= date(? / 1000, 'unixepoch', '+1 day')) AS answers
      FROM (SELECT max(smokedAt) AS previous FROM entries WHERE deleted = 0 AND smokedAt < ?)`,
     start,
     end,
     start,
+    end,
     start,
   );
   return {
