@@ -80,9 +80,12 @@ export function resumeDelay(session: RescueSession): RescueSession {
   return { ...session, outcome: 'running', endedAt: null, entryId: null };
 }
 
-/** Whether a cigarette logged at `at`, outside Rescue, is this delay's answer. */
-export function fallsInDelay(session: RescueSession, at: number): boolean {
-  return at >= session.startedAt && at < delayEnd(session);
+/**
+ * Whether a cigarette logged at `at`, outside Rescue, is this delay's answer.
+ * One logged `now` comes after the start even where the clock has been set back behind it.
+ */
+export function fallsInDelay(session: RescueSession, at: number, now: number): boolean {
+  return at >= Math.min(session.startedAt, now) && at < delayEnd(session);
 }
 
 /** The time really counted down. Only an answered delay has any: nobody knows what became of the others. */

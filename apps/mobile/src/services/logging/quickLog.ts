@@ -38,7 +38,7 @@ export function createQuickLog(ledger: Ledger, newId: () => string): QuickLog {
     toggleTag: (entryId, triggerId) =>
       ledger.write(async (writing) => {
         const entry = await findEntry(writing.sql, entryId);
-        if (!entry) throw new Refusal('entryGone');
+        if (!entry || entry.deleted) throw new Refusal('entryGone');
         return (await changeEntry(writing, entry, { triggerIds: toggled(entry.triggerIds, triggerId) }))
           .triggerIds;
       }),

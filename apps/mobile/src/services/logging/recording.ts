@@ -46,7 +46,7 @@ export async function changeEntry(
 export async function addLiveEntry(writing: Writing, entry: SmokeEntry): Promise<RescueSession | null> {
   await addEntry(writing, entry);
   const session = await newestSession(writing.sql);
-  if (session?.outcome !== 'running' || !fallsInDelay(session, entry.smokedAt)) return null;
+  if (session?.outcome !== 'running' || !fallsInDelay(session, entry.smokedAt, writing.now)) return null;
   const answered = answerDelay(session, 'smoked', entry.smokedAt, entry.id);
   await saveSessions(writing.sql, [answered]);
   return answered;
