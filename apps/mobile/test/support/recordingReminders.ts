@@ -54,7 +54,9 @@ export function createRecordingReminders(now: () => number) {
       handler = handle;
       if (launchResponse) void handle(launchResponse);
       launchResponse = null;
-      return () => (handler = null);
+      return () => {
+        if (handler === handle) handler = null;
+      };
     },
   };
 

@@ -1,9 +1,10 @@
 /** Keeps the system's alerts equal to what the stored session calls for. It never holds up a write. */
 import type { RescueSession } from '@interval/records';
-import { clockMovedBack, delayEnd } from '@interval/rules';
+import { clockMovedBack, delayEnd, SECOND } from '@interval/rules';
 
 import { createQueue } from '../queue';
 import type { AlertAccess, AlertText, Reminders } from './reminders';
+import { withinTime } from './withinTime';
 
 export type AlertStatus = AlertAccess | 'switchedOff' | 'notScheduled';
 
@@ -22,43 +23,82 @@ interface AlertKeeperParts {
   text: () => AlertText;
 }
 
+interface Goal {
+  /** The one alert that may exist. */
+  id: string | null;
+  /** Null past the end, when the alert is left showing: its buttons still answer the question. */
+  at: number | null;
+  words: AlertText;
+}
+
+/** How long a call to the system can hold up those behind it. */
+const PATIENCE = 5 * SECOND;
+
+const keyOf = (goal: Goal): string => JSON.stringify(goal);
+
 export function createAlertKeeper({ reminders, now, switchedOn, text }: AlertKeeperParts): AlertKeeper {
   const enqueue = createQueue();
+  let newest: RescueSession | null = null;
   let applied: string | null = null;
-  let scheduleFailed = false;
+  let scheduled = true;
 
-  async function reconcile(newest: RescueSession | null): Promise<void> {
-    const wanted =
-      switchedOn() && newest?.outcome === 'running' && !clockMovedBack(newest, now()) ? newest : null;
+  function currentGoal(): Goal {
     const words = text();
-    const goal = wanted ? [wanted.id, delayEnd(wanted), words.title].join() : '';
-    if (goal === applied) return;
-    applied = null;
+    if (!switchedOn() || newest?.outcome !== 'running' || clockMovedBack(newest, now()))
+      return { id: null, at: null, words };
+    const end = delayEnd(newest);
+    return { id: newest.id, at: end > now() ? end : null, words };
+  }
 
-    // Past its end an alert is left showing, since its buttons still answer the question.
-    const toCome = wanted !== null && delayEnd(wanted) > now();
-    const scheduling = toCome ? reminders.schedule(wanted.id, delayEnd(wanted), words) : Promise.resolve();
-    scheduleFailed = await scheduling.then(
-      () => false,
-      () => true,
-    );
-    for (const id of await reminders.list()) {
-      // After a failed move, what remains would fire at the old time.
-      if (id !== wanted?.id || scheduleFailed) await reminders.cancel(id);
+  async function apply(goal: Goal): Promise<void> {
+    const { id, at, words } = goal;
+    applied = null;
+    scheduled = at === null;
+    if (id !== null && at !== null) {
+      scheduled = await reminders.schedule(id, at, words).then(
+        () => true,
+        () => false,
+      );
     }
-    if (!scheduleFailed) applied = goal;
+    // After a failed move, what remains would fire at the old time.
+    const keep = scheduled ? id : null;
+    for (const other of await reminders.list()) {
+      if (other !== keep) await reminders.cancel(other);
+    }
+    applied = keep === id ? keyOf(goal) : null;
+  }
+
+  async function reconcile(): Promise<void> {
+    const goal = currentGoal();
+    if (keyOf(goal) === applied) return;
+    try {
+      await apply(goal);
+    } finally {
+      // Calls that were given up on can land after newer ones, and undo them.
+      if (keyOf(goal) !== keyOf(currentGoal())) {
+        applied = null;
+        reconcileSoon();
+      }
+    }
+  }
+
+  /** A failure leaves `applied` empty, so the next write or launch tries again. */
+  function reconcileSoon(): void {
+    void enqueue(() => withinTime(PATIENCE, reconcile())).catch(() => undefined);
   }
 
   return {
-    // A failure leaves `applied` empty, so the next write or launch tries again.
-    follow: (newest) => void enqueue(() => reconcile(newest)).catch(() => undefined),
+    follow(session) {
+      newest = session;
+      reconcileSoon();
+    },
     distrust: () => void enqueue(() => Promise.resolve((applied = null))),
     status: () =>
       enqueue(async () => {
         if (!switchedOn()) return 'switchedOff';
-        const access = await reminders.access().catch(() => null);
+        const access = await withinTime(PATIENCE, reminders.access()).catch(() => null);
         if (access === 'askable' || access === 'blocked') return access;
-        return scheduleFailed || access === null ? 'notScheduled' : access;
+        return scheduled && access !== null ? access : 'notScheduled';
       }),
   };
 }
