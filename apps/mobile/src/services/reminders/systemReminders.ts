@@ -14,20 +14,28 @@ async function createChannel(text: AlertText): Promise<void> {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: text.channel,
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
     showBadge: false,
   });
 }
 
-async function access(): Promise<AlertAccess> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+async function permission(): Promise<Exclude<AlertAccess, 'inexact'>> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
   if (!granted) return canAskAgain ? 'askable' : 'blocked';
+  // From Android 13, `granted` is the permission alone: only `status` says that notifications are turned off.
+  return status === Notifications.PermissionStatus.GRANTED ? 'granted' : 'blocked';
+}
+
+async function access(): Promise<AlertAccess> {
+  const permitted = await permission();
+  if (permitted !== 'granted') return permitted;
   const channel = Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL) : null;
   if (channel?.importance === Notifications.AndroidImportance.NONE) return 'blocked';
   return (await alarmsAreExact()) ? 'granted' : 'inexact';
 }
 
 async function schedule(id: string, at: number, text: AlertText): Promise<void> {
-  if (!(await Notifications.getPermissionsAsync()).granted) return;
+  if ((await permission()) !== 'granted') return;
   await createChannel(text);
   // A button that does not open the app is never heard by an app that was killed.
   const options = { opensAppToForeground: true };
@@ -45,19 +53,22 @@ async function schedule(id: string, at: number, text: AlertText): Promise<void> 
   });
 }
 
+/** The tap that launched the app can arrive both as the last response and as an event. */
+const tapsInHand = new Set<string>();
+
 const onResponse: Reminders['onResponse'] = (handle) => {
-  let lastTap = '';
   const receive = (response: Notifications.NotificationResponse | null): void => {
     if (!response) return;
     const { actionIdentifier: action, notification } = response;
     const id = notification.request.identifier;
-    // The tap that launched the app can arrive both as the last response and as an event.
-    const tap = [id, action, notification.date].join();
-    if (tap === lastTap) return;
-    lastTap = tap;
-    void handle({ id, answer: action === 'held' || action === 'smoked' ? action : null }).finally(
-      Notifications.clearLastNotificationResponse,
-    );
+    const tap = [id, action].join();
+    if (tapsInHand.has(tap)) return;
+    tapsInHand.add(tap);
+    void handle({ id, answer: action === 'held' || action === 'smoked' ? action : null }).finally(() => {
+      // On Android a button leaves its alert showing, so an answer that was not saved can be given again.
+      tapsInHand.delete(tap);
+      Notifications.clearLastNotificationResponse();
+    });
   };
   const subscription = Notifications.addNotificationResponseReceivedListener(receive);
   receive(Notifications.getLastNotificationResponse());

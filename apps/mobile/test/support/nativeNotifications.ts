@@ -1,0 +1,113 @@
+/**
+ * Runs expo-notifications' own JavaScript over stand-ins for its native modules.
+ * The stand-ins follow the library's Kotlin and Swift source, including where the two differ.
+ */
+
+const LIBRARY = 'expo-notifications/build';
+const RESPONSE_EVENT = 'onDidReceiveNotificationResponse';
+export const BODY_TAP = 'expo.modules.notifications.actions.DEFAULT';
+
+export function createNotificationSystem(os: 'android' | 'ios') {
+  const listeners = new Set<(response: object) => void>();
+  let lastResponse = null;
+
+  const system = {
+    permission: { status: 'granted', granted: true, canAskAgain: true },
+    exactAlarms: true,
+    channels: new Map(),
+    categories: new Map(),
+    pending: new Map(),
+    showing: new Map(),
+    prompts: [],
+
+    deliver(id: string) {
+      system.showing.set(id, {
+        request: system.pending.get(id).request,
+        date: system.pending.get(id).firesAt,
+      });
+      system.pending.delete(id);
+    },
+
+    /** Both platforms keep the response until it is cleared, and send it as an event. */
+    tap(id: string, actionIdentifier: string) {
+      lastResponse = { actionIdentifier, notification: system.showing.get(id) };
+      system.sendResponseEvent();
+    },
+    sendResponseEvent: () => listeners.forEach((listener) => listener(lastResponse)),
+
+    /** Starts the app afresh on this system, and returns its reminders. */
+    launch() {
+      jest.resetModules();
+      listeners.clear();
+      jest.requireActual('react-native').Platform.OS = os;
+      jest.requireMock('expo-modules-core').Platform.OS = os;
+      jest.doMock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+      for (const [file, native] of Object.entries(modules))
+        jest.doMock(`${LIBRARY}/${file}`, () => ({ __esModule: true, default: native }));
+      // Jest resolves files as iOS does.
+      for (const file of ['getNotificationChannelAsync', 'setNotificationChannelAsync'])
+        jest.doMock(`${LIBRARY}/${file}`, () =>
+          jest.requireActual(`${LIBRARY}/${file}${os === 'android' ? '.android' : ''}`),
+        );
+      jest.doMock('../../src/services/reminders/exactAlarms', () =>
+        os === 'android'
+          ? {
+              alarmsAreExact: async () => system.exactAlarms,
+              openExactAlarmSettings: system.openAlarmSettings,
+            }
+          : jest.requireActual('../../src/services/reminders/exactAlarms'),
+      );
+      return jest.requireActual('../../src/services/reminders/systemReminders').createSystemReminders();
+    },
+    openAlarmSettings: jest.fn(async () => undefined),
+  };
+
+  const modules = {
+    NotificationPermissionsModule: {
+      getPermissionsAsync: async () => system.permission,
+      async requestPermissionsAsync(options) {
+        if (os === 'ios' || system.channels.size > 0) system.prompts.push(options);
+        return system.permission;
+      },
+    },
+    NotificationChannelManager: {
+      getNotificationChannelAsync: async (id) => system.channels.get(id) ?? null,
+      // Once a channel exists, an app can change its name but not its behaviour.
+      setNotificationChannelAsync: async (id, channel) =>
+        void system.channels.set(id, { ...(system.channels.get(id) ?? channel), name: channel.name }),
+    },
+    NotificationCategoriesModule: {
+      setNotificationCategoryAsync: async (id, actions) => void system.categories.set(id, actions),
+    },
+    NotificationScheduler: {
+      async scheduleNotificationAsync(identifier, content, trigger) {
+        const firesAt = os === 'ios' ? Math.trunc(trigger.timestamp / 1000) * 1000 : trigger.timestamp;
+        if (firesAt > Date.now())
+          system.pending.set(identifier, { request: { identifier, content, trigger }, firesAt });
+        else if (os === 'ios') throw new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
+        else system.pending.delete(identifier);
+        return identifier;
+      },
+      cancelScheduledNotificationAsync: async (id) => void system.pending.delete(id),
+      getAllScheduledNotificationsAsync: async () =>
+        [...system.pending.values()].map(({ request }) => request),
+    },
+    NotificationPresenterModule: {
+      dismissNotificationAsync: async (id) => void system.showing.delete(id),
+      getPresentedNotificationsAsync: async () => [...system.showing.values()],
+    },
+    NotificationsEmitterModule: {
+      __expo_module_name__: 'ExpoNotificationsEmitter',
+      addListener(event, listener) {
+        if (event === RESPONSE_EVENT) listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      },
+      emit: () => undefined,
+      getLastNotificationResponse: () => lastResponse,
+      clearLastNotificationResponse: () => void (lastResponse = null),
+    },
+    ServerRegistrationModule: { getRegistrationInfoAsync: async () => null },
+  };
+
+  return system;
+}
