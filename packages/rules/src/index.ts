@@ -1,4 +1,5 @@
 export * from './achievements';
+export * from './buckets';
 export * from './calendar';
 export * from './comeback';
 export * from './consent';

@@ -1,10 +1,8 @@
 /** Days since the first log, and each new longest gap. */
-import { dayStart, daysBetween, HOUR, wholeMinutes } from './calendar';
+import { dayStart, daysBetween, wholeMinutes } from './calendar';
 import { type DayAnswers, type Gap, gapLength, isVouchedFor } from './gaps';
 
 const DAY_MILESTONES = [7, 30, 100] as const;
-/** Shorter than this, a growing gap could be just a long night. */
-const BEYOND_A_NIGHT = 16 * HOUR;
 
 const beats = (gap: Gap, best: Gap | null): boolean =>
   wholeMinutes(gapLength(gap)) > (best ? wholeMinutes(gapLength(best)) : 0);
@@ -18,10 +16,10 @@ export function personalBests(gaps: readonly Gap[], answers: DayAnswers, earlier
   return bests;
 }
 
-/** Whether the gap still growing is already the longest on record. */
+/** Whether the gap still growing is the longest on record. Until it holds a "didn't smoke" day, it may be a forgotten one. */
 export function isLongestSoFar(open: Gap | null, answers: DayAnswers, best: Gap | null): open is Gap {
   return (
-    open !== null && gapLength(open) >= BEYOND_A_NIGHT && beats(open, best) && isVouchedFor(open, answers)
+    open !== null && daysBetween(open.from, open.to) >= 2 && beats(open, best) && isVouchedFor(open, answers)
   );
 }
 

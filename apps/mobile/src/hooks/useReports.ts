@@ -1,7 +1,9 @@
-/** The figures behind Home and Progress. */
+/** The figures behind Home, Insights and Progress. */
+import type { PeriodKind } from '@interval/rules';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { HomeReport } from '../services/reports/homeReport';
+import type { InsightsReport } from '../services/reports/insightsReport';
 import type { ProgressReport } from '../services/reports/progressReport';
 import { useScreenQuery } from './useScreenQuery';
 import { useServices } from './useServices';
@@ -9,10 +11,17 @@ import { useServices } from './useServices';
 export type { HomeCard, HomeReport } from '../services/reports/homeReport';
 export type { ProgressReport } from '../services/reports/progressReport';
 
+export type { InsightsReport };
+
 export const HOME_KEY = ['reports', 'home'];
 
 export function useHomeReport(): UseQueryResult<HomeReport> {
   return useScreenQuery(HOME_KEY, useServices().reports.home);
+}
+
+export function useInsightsReport(kind: PeriodKind, offset: number): UseQueryResult<InsightsReport> {
+  const { reports } = useServices();
+  return useScreenQuery(['reports', 'insights', kind, offset], () => reports.insights(kind, offset));
 }
 
 export function useProgressReport(): UseQueryResult<ProgressReport> {

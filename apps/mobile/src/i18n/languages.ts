@@ -3,7 +3,12 @@ import './pluralRules';
 
 import { createInstance, type TFunction } from 'i18next';
 
+import de from './locales/de.json';
 import en from './locales/en.json';
+import es from './locales/es.json';
+import fr from './locales/fr.json';
+import pl from './locales/pl.json';
+import pt from './locales/pt.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,6 +19,11 @@ declare module 'i18next' {
 /** Each under its own name. `tag` formats dates when the device is set to another language. */
 export const LANGUAGES = {
   en: { name: 'English', tag: 'en-GB', translation: en },
+  es: { name: 'Español', tag: 'es-ES', translation: es },
+  fr: { name: 'Français', tag: 'fr-FR', translation: fr },
+  de: { name: 'Deutsch', tag: 'de-DE', translation: de },
+  pt: { name: 'Português (Brasil)', tag: 'pt-BR', translation: pt },
+  pl: { name: 'Polski', tag: 'pl-PL', translation: pl },
 } as const;
 
 export type Language = keyof typeof LANGUAGES;

@@ -1,3 +1,8 @@
 /** Hermes has no Intl.PluralRules. */
 import '@formatjs/intl-pluralrules/polyfill-force';
 import '@formatjs/intl-pluralrules/locale-data/en';
+import '@formatjs/intl-pluralrules/locale-data/es';
+import '@formatjs/intl-pluralrules/locale-data/fr';
+import '@formatjs/intl-pluralrules/locale-data/de';
+import '@formatjs/intl-pluralrules/locale-data/pt';
+import '@formatjs/intl-pluralrules/locale-data/pl';

@@ -15,8 +15,10 @@ import { useDelayCues } from '../hooks/useDelayCues';
 import { useKeepCurrent } from '../hooks/useKeepCurrent';
 import { usePalette } from '../hooks/usePalette';
 import { useSettings } from '../hooks/useSettings';
+import { EntryEditScreen } from '../screens/history/EntryEditScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { RescueScreen } from '../screens/rescue/RescueScreen';
+import { TriggersScreen } from '../screens/settings/TriggersScreen';
 import type { StackRoutes } from './routeTypes';
 import { Tabs } from './Tabs';
 
@@ -45,6 +47,8 @@ export function Routes({ delayIsRunning }: { delayIsRunning: boolean }): ReactEl
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="Rescue" component={RescueScreen} />
+            <Stack.Screen name="EntryEdit" component={EntryEditScreen} />
+            <Stack.Screen name="Triggers" component={TriggersScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

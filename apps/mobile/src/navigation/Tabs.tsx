@@ -2,8 +2,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { ProgressScreen } from '../screens/progress/ProgressScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import type { TabRoutes } from './routeTypes';
 import { TabBar } from './TabBar';
 
@@ -13,7 +16,10 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

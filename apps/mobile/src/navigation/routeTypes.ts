@@ -1,6 +1,8 @@
 /** The routes and their parameters. */
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { EntryEditParams } from '../screens/history/EntryEditScreen';
+
 export type TabRoutes = {
   Home: undefined;
   History: undefined;
@@ -13,8 +15,8 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Rescue: undefined;
-  /** An entry to edit, or the time to offer for a new one. */
-  EntryEdit: { entryId?: string; suggestedAt?: number };
+  EntryEdit: EntryEditParams;
+  Triggers: undefined;
 };
 
 declare global {

@@ -1,12 +1,13 @@
 /** Makes every service, once, from the device's edges. */
-import type { Settings, Trigger } from '@interval/records';
+import type { Settings } from '@interval/records';
+import type { PeriodKind } from '@interval/rules';
 
 import { translatorFor } from '../i18n/languages';
 import { type Ads, createAds } from './ads/ads';
 import { prepareDatabase } from './database/migrations';
-import { allTriggers } from './database/repositories/triggers';
 import type { DeviceEdges } from './device/edges';
 import type { DeviceProfile } from './device/profile';
+import { createHistory, type EntryHistory } from './history/history';
 import { createLedger } from './ledger/ledger';
 import { createListeners } from './listeners';
 import { createQuickLog, type QuickLog } from './logging/quickLog';
@@ -15,9 +16,12 @@ import { createAlertKeeper } from './reminders/alertKeeper';
 import { type Alerts, createAlerts } from './reminders/alerts';
 import type { AlertText } from './reminders/reminders';
 import { type HomeReport, homeReport } from './reports/homeReport';
+import { type InsightsReport, insightsReport } from './reports/insightsReport';
 import { type ProgressReport, progressReport } from './reports/progressReport';
 import { createDelays, type Delays } from './rescue/delays';
 import { openSettingsFile } from './settings/settingsFile';
+import { createTriggerList, type TriggerList } from './triggers/triggerList';
+import { beginWipe, finishWipe } from './wipe/wipe';
 
 export interface Services {
   now: () => number;
@@ -33,8 +37,11 @@ export interface Services {
   reports: {
     home: () => Promise<HomeReport>;
     progress: () => Promise<ProgressReport>;
+    insights: (kind: PeriodKind, offset: number) => Promise<InsightsReport>;
   };
-  triggers: { list: () => Promise<Trigger[]> };
+  triggers: TriggerList;
+  history: EntryHistory;
+  deleteAllData: () => Promise<void>;
   quickLog: QuickLog;
   delays: Delays;
   alerts: Alerts;
@@ -84,6 +91,8 @@ export async function openServices(edges: DeviceEdges): Promise<Services> {
     await catchUp();
   }
 
+  // A wipe that still cannot finish is tried again at the next launch.
+  await finishWipe(ledger, settingsFile).catch(() => undefined);
   await catchUp();
 
   return {
@@ -99,8 +108,17 @@ export async function openServices(edges: DeviceEdges): Promise<Services> {
       keeper.distrust();
       await catchUp();
     },
-    reports: { home: () => ledger.read(homeReport), progress: () => ledger.read(progressReport) },
-    triggers: { list: () => ledger.read((reading) => allTriggers(reading.sql)) },
+    reports: {
+      home: () => ledger.read(homeReport),
+      progress: () => ledger.read(progressReport),
+      insights: (kind, offset) => ledger.read((reading) => insightsReport(reading, kind, offset)),
+    },
+    triggers: createTriggerList(ledger, newId),
+    history: createHistory(ledger, newId),
+    async deleteAllData() {
+      await beginWipe(ledger);
+      await finishWipe(ledger, settingsFile).finally(catchUp);
+    },
     quickLog: createQuickLog(ledger, newId),
     delays: createDelays(ledger, newId),
     alerts: createAlerts({ reminders, keeper, text, changeSettings }),

@@ -1,6 +1,17 @@
 /** What the app never says, in each language, with a sentence that each pattern must catch. */
 
+import { de } from './voice/de';
+import { es } from './voice/es';
+import { fr } from './voice/fr';
+import { pl } from './voice/pl';
+import { pt } from './voice/pt';
+
 export const NEVER_SAID = {
+  de,
+  es,
+  fr,
+  pl,
+  pt,
   en: {
     blame: {
       pattern:
@@ -20,4 +31,4 @@ export const NEVER_SAID = {
   },
 };
 
-export const SMOKING_WORDS = /smok|cigar|craving|urge|nicotin|tobacco/i;
+export const SMOKING_WORDS = /smok|cigar|fum|rauch|zigar|papieros|palen|craving|\burge\b|nicotin|tobacco/i;

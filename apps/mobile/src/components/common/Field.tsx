@@ -1,6 +1,13 @@
 /** A labelled text field, with its hint or its error beneath. */
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { RADIUS, SPACE, TOUCH_TARGET, TYPE } from '../../constants/theme';
 import { announce } from '../../hooks/screenReader';
@@ -46,7 +53,7 @@ export function FieldFrame({
 }
 
 /** The box of a field, for inputs that are not text. */
-export function useFieldBox(hasProblem: boolean): TextStyle {
+export function useFieldBox(hasProblem: boolean): TextStyle & ViewStyle {
   const palette = usePalette();
   const scale = useTextScale();
   return {

@@ -4,6 +4,8 @@ import type { Sql } from '../sql';
 interface Bookkeeping {
   /** What the summaries were worked out under, and the start of the day they reach. */
   summarised: { basis: string; through: number };
+  /** What an interrupted Delete all data still has to clear. */
+  wipe: 'settings' | 'files';
 }
 
 export async function readMark<Name extends keyof Bookkeeping>(

@@ -29,3 +29,28 @@ export function entriesIn(sql: Sql, { start, end }: Bounds): Promise<SmokeEntry[
     end,
   );
 }
+
+/** Newest first, carrying on after `last`. */
+export function entriesBefore(
+  sql: Sql,
+  last: Pick<SmokeEntry, 'smokedAt' | 'id'> | null,
+  limit: number,
+): Promise<SmokeEntry[]> {
+  const at = last?.smokedAt ?? Number.MAX_SAFE_INTEGER;
+  const clause =
+    'WHERE deleted = 0 AND smokedAt <= ? AND (smokedAt < ? OR id < ?) ORDER BY smokedAt DESC, id DESC LIMIT ?';
+  return entryTable.select(sql, clause, at, at, last?.id ?? '', limit);
+}
+
+/** Entries without a trigger are counted under a null id. */
+export function triggerUsesIn(
+  sql: Sql,
+  { start, end }: Bounds,
+): Promise<{ triggerId: string | null; uses: number }[]> {
+  return sql.all(
+    `SELECT tag.value AS triggerId, count(*) AS uses FROM entries LEFT JOIN json_each(triggerIds) AS tag
+     WHERE deleted = 0 AND smokedAt >= ? AND smokedAt < ? GROUP BY tag.value`,
+    start,
+    end,
+  );
+}

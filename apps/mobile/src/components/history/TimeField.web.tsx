@@ -1,0 +1,26 @@
+/** A date and time, in the browser's own input. */
+import { lightFormat } from 'date-fns/lightFormat';
+import type { CSSProperties, ReactElement } from 'react';
+
+import { useFieldBox } from '../common/Field';
+import type { TimeFieldProps } from './TimeField';
+
+export function TimeField({ label, value, invalid, onChange }: TimeFieldProps): ReactElement {
+  const box = useFieldBox(invalid) as CSSProperties;
+  return (
+    <input
+      type="datetime-local"
+      data-testid="entry-time"
+      aria-label={label}
+      defaultValue={Number.isNaN(value) ? '' : lightFormat(value, "yyyy-MM-dd'T'HH:mm")}
+      onChange={({ target }) => onChange(new Date(target.value).getTime())}
+      style={{
+        ...box,
+        borderStyle: 'solid',
+        boxSizing: 'border-box',
+        width: '100%',
+        colorScheme: 'light dark',
+      }}
+    />
+  );
+}

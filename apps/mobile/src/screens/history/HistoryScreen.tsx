@@ -1,0 +1,77 @@
+/** The log, newest first and grouped by day. */
+import { dayStart } from '@interval/rules';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Pending } from '../../components/common/Pending';
+import { Words } from '../../components/common/Words';
+import { EntryRow } from '../../components/history/EntryRow';
+import { SPACE } from '../../constants/theme';
+import { useDeleteEntry, useHistory } from '../../hooks/useHistory';
+import { useFormat } from '../../hooks/useSettings';
+import { useTriggers } from '../../hooks/useTriggers';
+import { triggerName } from '../../i18n/triggerName';
+import { Screen } from '../shared/Screen';
+
+export function HistoryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const triggers = useTriggers();
+  const query = useHistory();
+  const remove = useDeleteEntry();
+  const entries = query.isError ? undefined : query.data;
+  const add = (
+    <Button
+      testID="history-add"
+      look="tinted"
+      icon="plus"
+      label={t('history.add')}
+      onPress={() => navigation.navigate('EntryEdit', {})}
+    />
+  );
+  return (
+    <Screen inTabs ownScroll title={t('tabs.history')} dock={add}>
+      <FlatList
+        data={entries}
+        contentContainerStyle={styles.list}
+        windowSize={5}
+        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+        ListEmptyComponent={
+          entries ? <EmptyState emoji="📝" line={t('history.empty')} /> : <Pending query={query} />
+        }
+        renderItem={({ item: entry, index }) => {
+          const newer = entries?.[index - 1];
+          return (
+            <>
+              {(!newer || dayStart(newer.smokedAt) > entry.smokedAt) && (
+                <Words type="label" tone="muted" level={2} style={styles.day}>
+                  {format.day(entry.smokedAt)}
+                </Words>
+              )}
+              <EntryRow
+                time={format.clock(entry.smokedAt)}
+                triggers={triggers
+                  .filter(({ id }) => entry.triggerIds.includes(id))
+                  .map((each) => triggerName(each, t))
+                  .join(', ')}
+                note={entry.note}
+                onOpen={() => navigation.navigate('EntryEdit', { entry })}
+                onDelete={() => remove(entry.id)}
+              />
+            </>
+          );
+        }}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  day: { marginVertical: SPACE.sm },
+});

@@ -1,0 +1,75 @@
+/** Patterns by day, week, month and year. */
+import { PERIOD_KINDS, type PeriodKind } from '@interval/rules';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/common/Button';
+import { Chip } from '../../components/common/Chip';
+import { EmptyState } from '../../components/common/EmptyState';
+import { Pending } from '../../components/common/Pending';
+import { Words } from '../../components/common/Words';
+import { Patterns } from '../../components/insights/Patterns';
+import { SPACE } from '../../constants/theme';
+import { type InsightsReport, useInsightsReport } from '../../hooks/useReports';
+import { useFormat } from '../../hooks/useSettings';
+import { useTriggers } from '../../hooks/useTriggers';
+import { Screen } from '../shared/Screen';
+
+export function InsightsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const triggers = useTriggers();
+  const [period, setPeriod] = useState<{ kind: PeriodKind; offset: number }>({ kind: 'day', offset: 0 });
+  const query = useInsightsReport(period.kind, period.offset);
+  const report = query.isError ? undefined : query.data;
+  const step = (by: number): void => setPeriod({ ...period, offset: period.offset + by });
+  const nameOf = ({ kind, start, end }: InsightsReport): string => {
+    if (kind === 'week')
+      return t('common.range', { from: format.date(start, 'short'), to: format.date(end - 1, 'full') });
+    if (kind === 'year') return String(new Date(start).getFullYear());
+    return kind === 'day' ? format.day(start) : format.date(start, 'month');
+  };
+  return (
+    <Screen inTabs title={t('tabs.insights')}>
+      <View role="radiogroup" style={styles.kinds}>
+        {PERIOD_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            role="radio"
+            label={t(`insights.${kind}`)}
+            on={kind === period.kind}
+            onPress={() => setPeriod({ kind, offset: 0 })}
+            style={styles.kind}
+          />
+        ))}
+      </View>
+      <View style={styles.stepper}>
+        <IconButton icon="chevron-left" label={t('insights.previous')} onPress={() => step(-1)} />
+        <Words type="strong" centred style={styles.name}>
+          {report && nameOf(report)}
+        </Words>
+        <IconButton
+          icon="chevron-right"
+          label={t('insights.next')}
+          disabled={period.offset === 0}
+          onPress={() => step(1)}
+        />
+      </View>
+      {!report && <Pending query={query} />}
+      {report &&
+        (report.figures.count < 2 ? (
+          <EmptyState emoji="📊" line={t('insights.tooLittle')} />
+        ) : (
+          <Patterns report={report} triggers={triggers} />
+        ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  kinds: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  kind: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACE.sm },
+  name: { flex: 1 },
+});

@@ -1,0 +1,82 @@
+/** Goal, baseline, triggers, alerts, language, privacy and data. */
+import { MINUTE } from '@interval/rules';
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ToggleRow } from '../../components/common/ToggleRow';
+import { Words } from '../../components/common/Words';
+import { MedicalNotice } from '../../components/onboarding/Promises';
+import { AlertNote } from '../../components/rescue/AlertNote';
+import { Group, LinkRow } from '../../components/settings/Group';
+import { useAlertState } from '../../hooks/useAlerts';
+import { useChangeSettings, useFormat, useSettings } from '../../hooks/useSettings';
+import { LANGUAGES, resolveLanguage } from '../../i18n/languages';
+import { BaselineDialog, GoalDialog } from '../shared/NumberDialogs';
+import { Screen } from '../shared/Screen';
+import { ConsentDialog, LanguageDialog, WipeDialog } from './SettingsDialogs';
+
+const DIALOGS = {
+  goal: GoalDialog,
+  baseline: BaselineDialog,
+  language: LanguageDialog,
+  consent: ConsentDialog,
+  wipe: WipeDialog,
+};
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { intervalGoalMin: goal, baselinePerDay: baseline, locale, personalizedAds } = useSettings();
+  const changeSettings = useChangeSettings();
+  const alert = useAlertState();
+  const [open, setOpen] = useState<keyof typeof DIALOGS | null>(null);
+  const OpenDialog = open && DIALOGS[open];
+  const alertsOn =
+    alert.status === 'granted' || alert.status === 'inexact' || alert.status === 'notScheduled';
+  return (
+    <Screen inTabs title={t('tabs.settings')}>
+      <Group title={t('settings.pace')}>
+        <LinkRow
+          label={t('goal.title')}
+          value={goal === null ? t('settings.notSet') : format.span(goal * MINUTE)}
+          onPress={() => setOpen('goal')}
+        />
+        <LinkRow
+          label={t('baseline.title')}
+          value={baseline === null ? t('settings.notSet') : t('common.cigarettes', { count: baseline })}
+          onPress={() => setOpen('baseline')}
+        />
+        <LinkRow label={t('triggers.title')} onPress={() => navigation.navigate('Triggers')} />
+      </Group>
+      <Group title={t('settings.app')}>
+        <ToggleRow
+          label={t('settings.notifications')}
+          on={alertsOn}
+          onChange={(on) => (on ? alert.mend?.() : changeSettings({ notificationsOn: false }))}
+        />
+        {(alert.status === 'blocked' || alert.status === 'inexact') && <AlertNote {...alert} />}
+        <LinkRow
+          label={t('settings.language')}
+          value={locale === null ? t('settings.system') : LANGUAGES[resolveLanguage(locale, [])].name}
+          onPress={() => setOpen('language')}
+        />
+      </Group>
+      <Group title={t('settings.data')}>
+        <LinkRow
+          label={t('settings.privacy')}
+          value={t(personalizedAds ? 'settings.personalized' : 'settings.notPersonalized')}
+          onPress={() => setOpen('consent')}
+        />
+        <LinkRow danger label={t('wipe.title')} onPress={() => setOpen('wipe')} />
+      </Group>
+      <MedicalNotice />
+      <Words type="small" tone="muted" centred>
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Words>
+      {OpenDialog && <OpenDialog onClose={() => setOpen(null)} />}
+    </Screen>
+  );
+}

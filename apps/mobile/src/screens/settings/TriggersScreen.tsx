@@ -1,0 +1,85 @@
+/** Adds, renames and hides triggers. Built-in ones can only be hidden. */
+import type { Trigger } from '@interval/records';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ButtonRow, IconButton } from '../../components/common/Button';
+import { Dialog } from '../../components/common/Dialog';
+import { Field } from '../../components/common/Field';
+import { ToggleRow } from '../../components/common/ToggleRow';
+import { Group } from '../../components/settings/Group';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { useSubmit } from '../../hooks/useSubmit';
+import { useTriggers } from '../../hooks/useTriggers';
+import { triggerName } from '../../i18n/triggerName';
+import { Screen } from '../shared/Screen';
+
+export function TriggersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const triggers = useTriggers();
+  const setHidden = useAction(useServices().triggers.setHidden);
+  const [naming, setNaming] = useState<{ trigger?: Trigger } | null>(null);
+  return (
+    <Screen
+      title={t('triggers.title')}
+      onBack={() => navigation.goBack()}
+      dock={<Button icon="plus" label={t('triggers.add')} onPress={() => setNaming({})} />}
+    >
+      <Group title={t('triggers.hint')}>
+        {triggers.map((trigger) => (
+          <View key={trigger.id} style={styles.row}>
+            {!trigger.builtIn && (
+              <IconButton
+                icon="edit-2"
+                label={t('triggers.rename', { name: trigger.label })}
+                onPress={() => setNaming({ trigger })}
+              />
+            )}
+            <ToggleRow
+              label={triggerName(trigger, t)}
+              on={!trigger.hidden}
+              onChange={(on) => setHidden(trigger, !on)}
+              style={styles.toggle}
+            />
+          </View>
+        ))}
+      </Group>
+      {naming && <NameDialog {...naming} onClose={() => setNaming(null)} />}
+    </Screen>
+  );
+}
+
+function NameDialog({ trigger, onClose }: { trigger?: Trigger; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { triggers } = useServices();
+  const [typed, setTyped] = useState(trigger?.label ?? '');
+  const save = useSubmit(() => triggers.name(trigger?.id ?? null, typed), onClose);
+  return (
+    <Dialog
+      title={trigger ? t('triggers.rename', { name: trigger.label }) : t('triggers.add')}
+      onCancel={onClose}
+    >
+      <Field
+        autoFocus
+        label={t('triggers.name')}
+        problem={save.problem}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => save.run()}
+      />
+      <ButtonRow>
+        <Button look="tinted" label={t('common.cancel')} onPress={onClose} />
+        <Button label={t('common.save')} onPress={() => save.run()} />
+      </ButtonRow>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  toggle: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { i18n, LANGUAGES, resolveLanguage } from '../../src/i18n/languages';
+import { textsOf } from '../support/texts';
+
+const placeholders = (text: string) => [...new Set(text.match(/{{\w+}}/g))].sort();
+
+test.each(Object.keys(LANGUAGES))(
+  '%s has the same keys and placeholders, and its own plural forms',
+  (language) => {
+    const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories;
+    const expected = Object.entries(textsOf('en')).flatMap(([key, text]) => {
+      if (key.endsWith('_one')) return [];
+      const keys = key.endsWith('_other') ? forms.map((form) => key.replace(/other$/, form)) : [key];
+      return keys.map((each) => [each, placeholders(textsOf('en')[each] ?? text)]);
+    });
+    const actual = Object.entries(textsOf(language)).map(([key, text]) => [key, placeholders(text)]);
+    expect(Object.fromEntries(actual)).toEqual(Object.fromEntries(expected));
+  },
+);
+
+test('Polish plurals work without Intl.Locale, which Hermes lacks', () => {
+  const { Locale } = Intl;
+  delete Intl.Locale;
+  const said = [1, 2, 5].map((count) => i18n.getFixedT('pl')('common.cigarettes', { count }));
+  Intl.Locale = Locale;
+  expect(said).toEqual(['1 papieros', '2 papierosy', '5 papierosów']);
+});
+
+test("the system's language is the first that the app speaks", () => {
+  expect([
+    resolveLanguage(null, ['ja-JP', 'pt-BR']),
+    resolveLanguage('de', ['fr-FR']),
+    resolveLanguage(null, ['ja']),
+  ]).toEqual(['pt', 'de', 'en']);
+});

@@ -1,0 +1,61 @@
+import { BUILT_IN_TRIGGERS } from '@interval/records';
+
+import { at } from '../testing/zone';
+import { expect, test } from './support/test';
+
+const today = (time: string) => at(`2027-02-10 ${time}`);
+
+test('acceptance 7, 4 and 3: too little data, a future time refused, then a missed entry', async ({
+  phone,
+}) => {
+  await phone.openWith({ entries: [today('10:00')] });
+  await phone.id('tab-insights').click();
+  await phone.text('Week').click();
+  await expect(phone.text('Log a few more to see patterns.')).toBeVisible();
+  await phone.id('tab-history').click();
+  await phone.id('history-add').click();
+  await phone.id('entry-time').fill('2027-02-10T13:00');
+  await phone.id('entry-save').click();
+  await expect(phone.text(/That time is in the future/).first()).toBeVisible();
+  await phone.id('entry-time').fill('2027-02-10T08:30');
+  await phone.id('entry-save').click();
+  await expect(phone.id('history-row')).toHaveText([/10:00/, /08:30/]);
+  await phone.id('tab-home').click();
+  await expect(phone.id('home-average')).toHaveText('1 h 30 m');
+});
+
+test('acceptance 8: trigger share', async ({ phone }) => {
+  await phone.openWith({
+    entries: [1, 1, 1, 0].map((index, hour) => ({
+      smokedAt: today(`0${hour}:00`),
+      triggerIds: [BUILT_IN_TRIGGERS[index].id],
+    })),
+  });
+  await phone.id('tab-insights').click();
+  await expect(phone.id('trigger-share')).toHaveText(['Coffee75%', 'Stress25%']);
+});
+
+test('acceptance 9: swipe to delete, with undo', async ({ phone }) => {
+  await phone.openWith({ entries: [today('10:00')] });
+  await phone.id('tab-history').click();
+  await phone.id('history-row').hover({ position: { x: 290, y: 20 } });
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(60, (await phone.id('history-row').boundingBox()).y + 20, { steps: 12 });
+  await phone.page.mouse.up();
+  await expect(phone.text('Nothing logged. Tap Log cigarette on Home.')).toBeVisible();
+  await phone.button('Undo').click();
+  await expect(phone.id('history-row')).toHaveCount(1);
+});
+
+test('the language changes at once, and Delete all data leaves no note', async ({ phone, site }) => {
+  await phone.openWith({ entries: [{ smokedAt: today('10:00'), note: 'private words' }] });
+  await phone.id('tab-settings').click();
+  await phone.text('Language').click();
+  await phone.text('Deutsch').click();
+  await phone.text('Alle Daten löschen').click();
+  await phone.page.getByRole('textbox').fill('LÖSCHEN ');
+  await phone.button('Löschen').click();
+  await expect(phone.id('onboarding-accept')).toBeVisible();
+  expect((await phone.stored()).everything.includes('private words')).toBe(false);
+  expect(phone.requests.filter((url) => !url.includes(site.origin))).toEqual([]);
+});
