@@ -8,6 +8,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { enableScreens } from 'react-native-screens';
 
 import { PALETTES } from '../constants/theme';
 import { useAlertResponses } from '../hooks/useAlerts';
@@ -21,6 +22,9 @@ import { RescueScreen } from '../screens/rescue/RescueScreen';
 import { TriggersScreen } from '../screens/settings/TriggersScreen';
 import type { StackRoutes } from './routeTypes';
 import { Tabs } from './Tabs';
+
+// Already so on phones. In a browser it keeps the keyboard out of screens that are not in front.
+enableScreens();
 
 const Stack = createStackNavigator<StackRoutes>();
 const AT_RESCUE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Rescue' }] };

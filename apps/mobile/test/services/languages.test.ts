@@ -1,4 +1,4 @@
-import { i18n, LANGUAGES, resolveLanguage } from '../../src/i18n/languages';
+import { LANGUAGES, resolveLanguage } from '../../src/i18n/languages';
 import { textsOf } from '../support/texts';
 
 const placeholders = (text: string) => [...new Set(text.match(/{{\w+}}/g))].sort();
@@ -20,6 +20,8 @@ test.each(Object.keys(LANGUAGES))(
 test('Polish plurals work without Intl.Locale, which Hermes lacks', () => {
   const { Locale } = Intl;
   delete Intl.Locale;
+  jest.resetModules();
+  const { i18n } = jest.requireActual('../../src/i18n/languages');
   const said = [1, 2, 5].map((count) => i18n.getFixedT('pl')('common.cigarettes', { count }));
   Intl.Locale = Locale;
   expect(said).toEqual(['1 papieros', '2 papierosy', '5 papierosów']);
