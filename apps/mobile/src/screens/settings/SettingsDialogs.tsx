@@ -1,5 +1,6 @@
 /** The dialogs for language, consent and deleting all data. */
 import { sameWords } from '@interval/rules';
+import { useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -58,7 +59,9 @@ export function WipeDialog({ onClose }: Closable): ReactElement {
   const word = t('wipe.word');
   const [typed, setTyped] = useState('');
   const [refused, setRefused] = useState(false);
-  const wipe = useSubmit(useServices().deleteAllData);
+  const queries = useQueryClient();
+  // Screens that are not in front still hold what they last read.
+  const wipe = useSubmit(useServices().deleteAllData, () => void queries.resetQueries());
   return (
     <Dialog title={t('wipe.title')} body={t('wipe.body')} onCancel={onClose}>
       <Field
