@@ -11,7 +11,7 @@ export const GOAL_RANGE: WholeRange = { min: 1, max: 1440 };
 export const NOTE_LIMIT = 200;
 export const TRIGGER_LABEL_LIMIT = 30;
 export const BACKDATE_LIMIT_DAYS = 365;
-/** Of JSON, before compression: about 17 years at 20 a day. */
+/** Of JSON, before compression: over 20 years at 20 a day. */
 export const BACKUP_BYTES_LIMIT = 32 * 1024 * 1024;
 
 /** No emoji takes more UTF-16 units than this, so longer text is refused without being read. */
