@@ -1,3 +1,4 @@
+export * from './backupCalls';
 export * from './backupFile';
 export * from './limits';
 export * from './settings';
