@@ -1,0 +1,24 @@
+/** The checks that every client makes around a call. */
+import { BACKUP_BYTES_LIMIT } from '@interval/records';
+
+import { BackupFailure, type SessionHooks } from './client';
+
+export function refuseIfTooLarge(bytes: number): void {
+  if (bytes > BACKUP_BYTES_LIMIT) throw new BackupFailure('tooLarge');
+}
+
+/** A token that cannot be read counts as none, since signing in again is what mends it. */
+export async function withToken<Result>(
+  { getToken, onSignedOut }: SessionHooks,
+  call: (token: string) => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    const token = await getToken().catch(() => null);
+    if (!token) throw new BackupFailure('signedOut');
+    return await call(token);
+  } catch (error) {
+    if (!(error instanceof BackupFailure)) throw new BackupFailure('serverDown');
+    if (error.problem === 'signedOut') await onSignedOut().catch(() => undefined);
+    throw error;
+  }
+}
