@@ -21,7 +21,7 @@ const layer = (name, above) =>
   );
 
 module.exports = defineConfig(
-  globalIgnores(['**/dist/', '**/dist-phones/', '**/.expo/', 'apps/mobile/android/', 'apps/mobile/ios/']),
+  globalIgnores(['**/dist/', '**/dist-*/', '**/.expo/', 'apps/mobile/android/', 'apps/mobile/ios/']),
   expo,
   { settings: { 'import/core-modules': [] }, rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
@@ -38,6 +38,7 @@ module.exports = defineConfig(
   layer('screens', ['navigation', 'services']),
   layer('components', ['navigation', 'screens', 'services', 'store']),
   layer('hooks', ['navigation', 'screens', 'components']),
+  layer('widgets', ['navigation', 'screens', 'components', 'hooks', 'store']),
   layer('store', ['navigation', 'screens', 'components', 'hooks']),
   layer('services', ['navigation', 'screens', 'components', 'hooks', 'store']),
   forbid('packages/*/src/**', ['@interval/mobile', '@interval/backend', '**/apps/**', 'react*', 'expo*']),

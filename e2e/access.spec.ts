@@ -1,36 +1,40 @@
-import { logOf, STEADY_DAY } from '../testing/logs';
-import { at } from '../testing/zone';
-import { NOW } from './support/phone';
+/** Every screen and dialog, at 360×640. */
+import { LANGUAGES } from '../apps/mobile/src/i18n/languages';
+import { axeViolations, layoutFaults } from './support/inspect';
 import { expect, test } from './support/test';
+import { tour } from './support/tour';
 
-const entries = logOf(at('2027-01-25'), 17, () => STEADY_DAY).filter((time) => time < at(NOW));
+test.use({ withBackup: true });
 
-/** Texts that run out of their own box, or off the screen. */
-const clipped = () =>
-  [...document.querySelectorAll('div[dir], h1, h2')]
-    .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
-    .filter(
-      (text) => text.scrollWidth > text.clientWidth + 1 || text.getBoundingClientRect().right > innerWidth,
-    )
-    .map((text) => text.textContent);
+async function faultsOnTour(phone, stack, language, conditions, inspect) {
+  const faults = [];
+  await tour(phone, stack, language, conditions, async (stop) => {
+    // Sheets and dialogs slide in, so a fault counts only if it is still there a moment later.
+    let found = await inspect(phone.page);
+    for (let tries = 0; found.length > 0 && tries < 2; tries += 1) {
+      await phone.page.waitForTimeout(500);
+      found = await inspect(phone.page);
+    }
+    faults.push(...found.map((fault) => `${stop}: ${fault}`));
+  });
+  return faults;
+}
 
-test('nothing is clipped in German at 360 px', async ({ phone }) => {
-  await phone.openWith(
-    { entries, settings: { locale: 'de', baselinePerDay: 20 } },
-    { reducedMotion: 'reduce' },
-  );
-  for (const [control, landmark] of [
-    ['tab-history', 'history-row'],
-    ['tab-insights', 'insights-count'],
-    ['tab-progress', 'week-verdict'],
-    ['tab-settings', 'tab-settings'],
-    ['tab-home', 'home-card'],
-    ['home-rescue', 'rescue-delay-5'],
-    ['rescue-delay-5', 'rescue-countdown'],
-    ['rescue-held', 'rescue-done'],
-  ]) {
-    await phone.id(control).click();
-    await phone.id(landmark).first().waitFor();
-    expect(await phone.page.evaluate(clipped), control).toEqual([]);
-  }
-});
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds no violation in ${colorScheme} mode`, async ({ phone, stack }) => {
+    expect(await faultsOnTour(phone, stack, 'en', { colorScheme }, axeViolations)).toEqual([]);
+  });
+}
+
+for (const [language, textScale] of [
+  ...Object.keys(LANGUAGES).map((code) => [code, 1]),
+  ['en', 2],
+  ['de', 2],
+]) {
+  test(`nothing is clipped or out of reach in ${language} at ${textScale * 100}% text`, async ({
+    phone,
+    stack,
+  }) => {
+    expect(await faultsOnTour(phone, stack, language, { textScale }, layoutFaults)).toEqual([]);
+  });
+}

@@ -1,5 +1,5 @@
-/** Serves the browser build on loopback, plus a blank page from which its storage can be reached. */
-import { createServer } from 'node:http';
+/** Serves the browser build on loopback, plus a blank page from which its storage can be reached, and a backup server under /api. */
+import { createServer, request as forward } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
@@ -7,13 +7,20 @@ import sirv from 'sirv';
 
 export const DIST = join(__dirname, '../../apps/mobile/dist');
 
-export async function serveSite(folder = DIST) {
+export async function serveSite(folder = DIST, backupUrl?: string) {
   const files = sirv(folder, { dev: true });
   const site = { origin: '', database: Buffer.alloc(0) as Buffer, close: () => void server.close() };
   const server = createServer((request, response) => {
     if (request.url === '/blank') response.setHeader('content-type', 'text/html').end('<title>blank</title>');
     else if (request.url === '/database') response.end(site.database);
-    else files(request, response);
+    else if (backupUrl && request.url.startsWith('/api/')) {
+      const { method, headers, url } = request;
+      request.pipe(
+        forward(backupUrl + url.slice('/api'.length), { method, headers }, (reply) =>
+          reply.pipe(response.writeHead(reply.statusCode, reply.headers)),
+        ),
+      );
+    } else files(request, response);
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
   site.origin = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;

@@ -1,15 +1,27 @@
 /** Playwright's `test`, with a phone whose page must end without an uncaught error. */
 import { test as base, expect } from '@playwright/test';
 
+import { startBackupStack } from '../../apps/backend/test/support/backupStack';
+import { BACKUP_DIST } from './backup';
 import { createPhone, type Phone } from './phone';
 import { serveSite, type Site } from './site';
 
 export { expect };
 
-export const test = base.extend<{ phone: Phone; site: Site }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  site: async ({}, provide) => {
-    const site = await serveSite();
+export const test = base.extend<{
+  withBackup: boolean;
+  stack: Awaited<ReturnType<typeof startBackupStack>>;
+  phone: Phone;
+  site: Site;
+}>({
+  withBackup: [false, { option: true }],
+  stack: async ({ withBackup }, provide) => {
+    const stack = withBackup ? await startBackupStack() : null;
+    await provide(stack);
+    await stack?.close();
+  },
+  site: async ({ stack }, provide) => {
+    const site = await (stack ? serveSite(BACKUP_DIST, stack.url) : serveSite());
     await provide(site);
     site.close();
   },

@@ -52,3 +52,7 @@ export function readTriggerLabel(typed: string, taken: readonly string[]): Check
   if (!fitsLimit(value, TRIGGER_LABEL_LIMIT)) return { problem: 'labelTooLong' };
   return taken.some((label) => sameWords(label, value)) ? { problem: 'labelTaken' } : { value };
 }
+
+export function toggled(ids: readonly string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
+}

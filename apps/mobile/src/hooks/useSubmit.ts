@@ -9,7 +9,6 @@ export interface Submit<Input> {
   run: (input: Input) => void;
   busy: boolean;
   problem: string | null;
-  error: unknown;
   reset: () => void;
 }
 
@@ -33,7 +32,6 @@ export function useSubmit<Input = void, Result = unknown>(
     },
     busy: isPending,
     problem: error && problemText(error, t),
-    error,
     reset,
   };
 }

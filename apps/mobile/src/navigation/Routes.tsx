@@ -22,6 +22,7 @@ import { RescueScreen } from '../screens/rescue/RescueScreen';
 import { TriggersScreen } from '../screens/settings/TriggersScreen';
 import type { StackRoutes } from './routeTypes';
 import { Tabs } from './Tabs';
+import { useHomeLink } from './useHomeLink';
 
 // Already so on phones. In a browser it keeps the keyboard out of screens that are not in front.
 enableScreens();
@@ -59,16 +60,20 @@ export function Routes({ delayIsRunning }: { delayIsRunning: boolean }): ReactEl
         )}
       </Stack.Navigator>
       {ready && onboarded && (
-        <Watchers openRescue={() => navigation.navigate('Rescue', undefined, { pop: true })} />
+        <Watchers
+          openRescue={() => navigation.navigate('Rescue', undefined, { pop: true })}
+          openHome={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+        />
       )}
     </NavigationContainer>
   );
 }
 
-/** Follows the clock and the alert, apart from the screens so that its renders cost them nothing. */
-function Watchers({ openRescue }: { openRescue: () => void }): null {
+/** Follows the clock, the alert and the widgets, apart from the screens so that its renders cost them nothing. */
+function Watchers({ openRescue, openHome }: { openRescue: () => void; openHome: () => void }): null {
   useKeepCurrent();
   useDelayCues();
   useAlertResponses(openRescue);
+  useHomeLink(openHome);
   return null;
 }

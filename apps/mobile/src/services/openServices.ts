@@ -4,14 +4,18 @@ import type { PeriodKind } from '@interval/rules';
 
 import { translatorFor } from '../i18n/languages';
 import { type Ads, createAds } from './ads/ads';
+import { createAccount } from './backup/account';
+import { type Backups, createBackups } from './backup/backups';
+import { finishRestore } from './backup/contents';
 import { prepareDatabase } from './database/migrations';
 import type { DeviceEdges } from './device/edges';
 import type { DeviceProfile } from './device/profile';
 import { createHistory, type EntryHistory } from './history/history';
-import { createLedger } from './ledger/ledger';
+import { createLedger, type Ledger } from './ledger/ledger';
 import { createListeners } from './listeners';
 import { createQuickLog, type QuickLog } from './logging/quickLog';
 import { createPacing, type Pacing } from './pace/pacing';
+import { createQueue } from './queue';
 import { createAlertKeeper } from './reminders/alertKeeper';
 import { type Alerts, createAlerts } from './reminders/alerts';
 import type { AlertText } from './reminders/reminders';
@@ -21,6 +25,7 @@ import { type ProgressReport, progressReport } from './reports/progressReport';
 import { createDelays, type Delays } from './rescue/delays';
 import { openSettingsFile } from './settings/settingsFile';
 import { createTriggerList, type TriggerList } from './triggers/triggerList';
+import { createWidgetKeeper } from './widget/widgetKeeper';
 import { beginWipe, finishWipe } from './wipe/wipe';
 
 export interface Services {
@@ -47,6 +52,7 @@ export interface Services {
   alerts: Alerts;
   pacing: Pacing;
   ads: Ads;
+  backups: Backups;
 }
 
 export async function openServices(edges: DeviceEdges): Promise<Services> {
@@ -71,14 +77,17 @@ export async function openServices(edges: DeviceEdges): Promise<Services> {
     };
   };
   const keeper = createAlertKeeper({ reminders, now, text, switchedOn: () => settings().notificationsOn });
+  const widgets = createWidgetKeeper(edges);
 
-  const ledger = createLedger({
+  const ledger: Ledger = createLedger({
     sql,
     now,
     settings,
     profile,
-    onCommit(newest) {
+    takeArrivals: widgets.mergeTaps,
+    onCommit(newest, taps) {
       keeper.follow(newest);
+      widgets.follow(ledger, newest, taps);
       changes.tell();
     },
   });
@@ -91,8 +100,14 @@ export async function openServices(edges: DeviceEdges): Promise<Services> {
     await catchUp();
   }
 
-  // A wipe that still cannot finish is tried again at the next launch.
-  await finishWipe(ledger, settingsFile).catch(() => undefined);
+  const account = createAccount({ edges: edges.backup, settings, changeSettings });
+  const inTurn = createQueue();
+  const leftovers = { settingsFile, widgets, account };
+
+  // What still cannot finish is tried again at the next launch.
+  await finishWipe(ledger, leftovers).catch(() => undefined);
+  await finishRestore(ledger, settingsFile).catch(() => undefined);
+  inTurn(account.tidy).catch(() => undefined);
   await catchUp();
 
   return {
@@ -115,14 +130,24 @@ export async function openServices(edges: DeviceEdges): Promise<Services> {
     },
     triggers: createTriggerList(ledger, newId),
     history: createHistory(ledger, newId),
-    async deleteAllData() {
-      await beginWipe(ledger);
-      await finishWipe(ledger, settingsFile).finally(catchUp);
-    },
+    deleteAllData: () =>
+      inTurn(async () => {
+        await beginWipe(ledger);
+        await finishWipe(ledger, leftovers).finally(catchUp);
+      }),
     quickLog: createQuickLog(ledger, newId),
     delays: createDelays(ledger, newId),
     alerts: createAlerts({ reminders, keeper, text, changeSettings }),
     pacing: createPacing({ ledger, now, changeSettings }),
     ads: createAds({ settings, region: () => profile().region, changeSettings }),
+    backups: createBackups({
+      edges: edges.backup,
+      account,
+      ledger,
+      settingsFile,
+      changeSettings,
+      catchUp,
+      inTurn,
+    }),
   };
 }

@@ -1,17 +1,24 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { excludeDatabase } from '../../plugins/withDatabaseOutOfBackups';
+import { grantToLaunchers } from '../../plugins/withPrivateWidgetImages';
 
-const run = (command: string, args: string[]) =>
+const run = (command: string, args: string[], env = {}) =>
   execFileSync(command, args, {
     cwd: join(__dirname, '../..'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     encoding: 'utf8',
   });
 
+const template = (path: string) =>
+  run('tar', ['-xzOf', require.resolve('expo/template.tgz'), `package/${path}`]);
+
 const config = JSON.parse(
-  run(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json']),
+  run(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
+    EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: '12-ab.apps.googleusercontent.com',
+  }),
 );
 const { manifest } = config._internal.modResults.android.manifest;
 const permissions = (removed: boolean) =>
@@ -35,14 +42,53 @@ test('Android asks only for the permissions in use', () => {
 });
 
 test("iOS flags the database folder before React Native starts, in Expo's own app template", () => {
-  const template = run('tar', [
-    '-xzOf',
-    require.resolve('expo/template.tgz'),
-    'package/ios/HelloWorld/AppDelegate.swift',
-  ]);
-  const changed = excludeDatabase(template);
+  const changed = excludeDatabase(template('ios/HelloWorld/AppDelegate.swift'));
   expect(changed).toMatch(/"SQLite".*isExcludedFromBackup = true.*startReactNative/s);
   expect(excludeDatabase(changed)).toBe(changed);
   expect(() => excludeDatabase('class AppDelegate {}')).toThrow(/device backups/);
   expect(config.plugins).toContain('./plugins/withDatabaseOutOfBackups');
+});
+
+test('the Android manifest holds both widgets, closed to other apps, and the link that they open', () => {
+  const [{ receiver, activity }] = manifest.application;
+  expect(
+    receiver.map(({ $, 'meta-data': data }) => [
+      $['android:name'],
+      $['android:exported'],
+      data.$['android:name'],
+    ]),
+  ).toEqual([
+    ['.widget.IntervalSmall', 'false', 'android.appwidget.provider'],
+    ['.widget.IntervalMedium', 'false', 'android.appwidget.provider'],
+  ]);
+  expect(JSON.stringify(activity)).toContain('"android:scheme":"interval"');
+});
+
+test("only a launcher can read the widgets' pictures", () => {
+  const library = readFileSync(
+    join(
+      require.resolve('react-native-android-widget/package.json'),
+      '../android/src/main/AndroidManifest.xml',
+    ),
+    'utf8',
+  );
+  const [{ $: provider }] = manifest.application[0].provider;
+  expect(provider).toMatchObject({ 'android:exported': 'false', 'tools:replace': 'android:exported' });
+  expect(library).toContain(provider['android:name'].replace('com.reactnativeandroidwidget', ''));
+  expect(library).toContain(provider['android:authorities']);
+  expect(JSON.stringify(manifest.queries)).toContain('android.intent.category.HOME');
+
+  const changed = grantToLaunchers(template('android/app/src/main/java/com/helloworld/MainApplication.kt'));
+  expect(changed).toMatch(
+    /super\.onCreate.*grantUriPermission.*\$packageName\.rnwidget\.imageprovider.*loadReactNative\(/s,
+  );
+  expect(grantToLaunchers(changed)).toBe(changed);
+  expect(() => grantToLaunchers('class MainApplication')).toThrow(/widgets stay blank/);
+});
+
+test("iOS gets Google's return scheme, and neither phone gets Firebase's set-up", () => {
+  expect(JSON.stringify(config._internal.modResults.ios.infoPlist.CFBundleURLTypes)).toContain(
+    'com.googleusercontent.apps.12-ab',
+  );
+  expect([config.android.googleServicesFile, config.ios.googleServicesFile]).toEqual([undefined, undefined]);
 });

@@ -1,9 +1,11 @@
 /** A phone for tests: real SQLite, with a clock, storage and alerts that outlive a kill of the app. */
 import { randomUUID } from 'node:crypto';
 
+import { createMemoryCloud } from '@interval/backup-client/src/inMemory';
 import Database from 'better-sqlite3';
 
 import { currentZone } from '../../../../testing/zone';
+import type { BackupEdges } from '../../src/services/backup/backupEdges';
 import type { Sql } from '../../src/services/database/sql';
 import type { DeviceEdges, KeyValueStore } from '../../src/services/device/edges';
 import type { DeviceProfile } from '../../src/services/device/profile';
@@ -18,6 +20,10 @@ export interface TestDeviceOptions {
   profile?: Partial<DeviceProfile>;
   /** Stored before the first launch, on top of a finished onboarding. Null is a fresh install. */
   settings?: object | null;
+  /** A phone with widgets. Without this function, there are none. */
+  drawWidgets?: DeviceEdges['drawWidgets'];
+  /** The server and Google's sign-in. Without these, backups go to `device.cloud`. */
+  backup?: Partial<Pick<BackupEdges, 'connect' | 'askGoogle'>>;
 }
 
 export const ONBOARDED = { onboardedAt: 1, disclaimerAccepted: true, adConsentStatus: 'denied' };
@@ -29,6 +35,8 @@ export function createTestDevice({
   file = ':memory:',
   profile = {},
   settings = {},
+  drawWidgets = null,
+  backup = {},
 }: TestDeviceOptions = {}) {
   const now = () => fixedNow ?? Date.now();
   const database = new Database(file);
@@ -49,6 +57,14 @@ export function createTestDevice({
     multiRemove: async (keys) => keys.forEach((key) => stored.delete(key)),
   };
 
+  const slots = new Map<string, string>();
+  const slot = (name: string) =>
+    guarded(name, {
+      read: async () => slots.get(name) ?? null,
+      write: async (text: string) => void slots.set(name, text),
+      remove: async () => void slots.delete(name),
+    });
+
   /** Passes each call by `device.beforeCall`, and refuses those from an app that has been killed. */
   function guarded<Edge extends object>(name: string, edge: Edge): Edge {
     const born = life;
@@ -66,13 +82,19 @@ export function createTestDevice({
 
   const device = {
     database,
-    /** The database without the guard, for seeding. */
+    /** These three are without the guard. */
     sql,
+    storage,
+    reminders,
     stored,
+    /** The backup token and the backup file, while they exist. */
+    slots,
+    cloud: createMemoryCloud(),
+    offline: false,
     alerts: centre,
     profile,
     now,
-    /** Sees every call to SQLite, storage and alerts, such as `sql.run`. Throw to fail it, or kill the app. */
+    /** Sees every call to the device, such as `sql.run`. Throw to fail it, or kill the app. */
     beforeCall: null as null | ((name: string, args: unknown[]) => unknown),
 
     setTime(time: number) {
@@ -107,6 +129,15 @@ export function createTestDevice({
         }),
         followZone: async () => undefined,
         reminders: { ...guarded('reminders', reminders), onResponse: reminders.onResponse },
+        drawWidgets: drawWidgets && guarded('widgets', { drawWidgets }).drawWidgets,
+        backup: {
+          connect: (hooks) => guarded('cloud', device.cloud.connect(hooks)),
+          askGoogle: async () => ({ idToken: 'id', serverAuthCode: 'code' }),
+          isOffline: async () => device.offline,
+          token: slot('token'),
+          file: slot('file'),
+          ...backup,
+        },
       };
     },
     launch: () => openServices(device.edges()),

@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '../common/Button';
-import { Card } from '../common/Card';
 import { Words } from '../common/Words';
 
 export function ConsentForm({ onChoose }: { onChoose: (accepted: boolean) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card>
+    <>
       <Words>{t('consent.body')}</Words>
       <Words type="small" tone="muted">
         {t('consent.noNetwork')}
@@ -28,6 +27,6 @@ export function ConsentForm({ onChoose }: { onChoose: (accepted: boolean) => voi
           onPress={() => onChoose(true)}
         />
       </ButtonRow>
-    </Card>
+    </>
   );
 }

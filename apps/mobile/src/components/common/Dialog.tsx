@@ -6,6 +6,11 @@ import { RADIUS, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../hooks/usePalette';
 import { Words } from './Words';
 
+/** The props of a component that shows one dialog. */
+export interface Closable {
+  onClose: () => void;
+}
+
 interface DialogProps {
   title: string;
   body?: string;

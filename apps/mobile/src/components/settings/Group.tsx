@@ -1,10 +1,11 @@
 /** A titled, bordered group of rows, and the row that leads somewhere. */
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { RADIUS, SPACE } from '../../constants/theme';
-import { themedStyles } from '../../hooks/usePalette';
+import { themedStyles, usePalette } from '../../hooks/usePalette';
 import { Divider } from '../common/Card';
+import { ProblemLine } from '../common/Field';
 import { Icon } from '../common/Icon';
 import { Touch } from '../common/Touch';
 import { Words } from '../common/Words';
@@ -36,13 +37,17 @@ interface LinkRowProps {
   label: string;
   value?: string;
   danger?: boolean;
+  busy?: boolean;
+  problem?: string;
+  testID?: string;
   onPress: () => void;
 }
 
-export function LinkRow({ label, value, danger, onPress }: LinkRowProps): ReactElement {
+export function LinkRow({ label, value, danger, busy, problem, ...touch }: LinkRowProps): ReactElement {
+  const { accent } = usePalette();
   const styles = useStyles();
   return (
-    <Touch onPress={onPress} style={styles.row}>
+    <Touch {...touch} aria-busy={busy} style={styles.row}>
       <View style={styles.words}>
         <Words tone={danger ? 'red' : 'text'}>{label}</Words>
         {value && (
@@ -50,8 +55,9 @@ export function LinkRow({ label, value, danger, onPress }: LinkRowProps): ReactE
             {value}
           </Words>
         )}
+        <ProblemLine text={problem} />
       </View>
-      <Icon name="chevron-right" size={18} />
+      {busy ? <ActivityIndicator aria-hidden color={accent} /> : <Icon name="chevron-right" size={18} />}
     </Touch>
   );
 }

@@ -1,6 +1,6 @@
 /** Adds a missed entry, or changes or deletes one. */
 import { characterCount, NOTE_LIMIT, type SmokeEntry } from '@interval/records';
-import { MINUTE, wholeMinutes } from '@interval/rules';
+import { MINUTE, toggled, wholeMinutes } from '@interval/rules';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -55,12 +55,7 @@ export function EntryEditScreen({ route }: { route: { params: EntryEditParams } 
   // The same minute keeps the stored instant, with its seconds.
   const changeTime = (at: number): void =>
     change({ smokedAt: wholeMinutes(at) === wholeMinutes(first.smokedAt) ? first.smokedAt : at });
-  const toggle = (id: string): void =>
-    change({
-      triggerIds: draft.triggerIds.includes(id)
-        ? draft.triggerIds.filter((each) => each !== id)
-        : [...draft.triggerIds, id],
-    });
+  const toggle = (id: string): void => change({ triggerIds: toggled(draft.triggerIds, id) });
   const noteLength = characterCount(draft.note);
 
   return (

@@ -119,7 +119,9 @@ function ConsentStep(): ReactElement {
     <Screen>
       <StepHeading step="consent" title={t('consent.title')} />
       {/* Away from the dock, where a double tap on the last step would answer it. */}
-      <ConsentForm onChoose={chooseConsent} />
+      <Card>
+        <ConsentForm onChoose={chooseConsent} />
+      </Card>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-/** Goal, baseline, triggers, alerts, language, privacy and data. */
+/** Goal, baseline, triggers, alerts, language, backup, privacy and data. */
 import { MINUTE } from '@interval/rules';
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
@@ -15,7 +15,9 @@ import { useChangeSettings, useFormat, useSettings } from '../../hooks/useSettin
 import { LANGUAGES, resolveLanguage } from '../../i18n/languages';
 import { BaselineDialog, GoalDialog } from '../shared/NumberDialogs';
 import { Screen } from '../shared/Screen';
-import { ConsentDialog, LanguageDialog, WipeDialog } from './SettingsDialogs';
+import { BackupSection } from './BackupSection';
+import { ConsentDialog, LanguageDialog } from './SettingsDialogs';
+import { WipeDialog } from './WipeDialog';
 
 const DIALOGS = {
   goal: GoalDialog,
@@ -64,6 +66,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => setOpen('language')}
         />
       </Group>
+      <BackupSection />
       <Group title={t('settings.data')}>
         <LinkRow
           label={t('settings.privacy')}

@@ -4,16 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '../../components/common/Button';
-import { Dialog } from '../../components/common/Dialog';
+import { type Closable, Dialog } from '../../components/common/Dialog';
 import { Field, ProblemLine } from '../../components/common/Field';
 import { useNumberField } from '../../hooks/useNumberField';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useSubmit } from '../../hooks/useSubmit';
-
-interface Closable {
-  onClose: () => void;
-}
 
 /** `suggested` is filled in, but nothing changes until Save. */
 export function GoalDialog({ suggested, onClose }: Closable & { suggested?: number }): ReactElement {

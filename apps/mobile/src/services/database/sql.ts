@@ -2,6 +2,8 @@
 
 export type SqlValue = string | number | null;
 
+export const ALL_TIME = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER };
+
 export interface Sql {
   /** One or more statements without parameters. */
   exec(script: string): Promise<void>;

@@ -1,6 +1,8 @@
 /** Everything the services need from the device. Tests replace these, and nothing else. */
+import type { BackupEdges } from '../backup/backupEdges';
 import type { Sql } from '../database/sql';
 import type { Reminders } from '../reminders/reminders';
+import type { WidgetFace } from '../widget/widgetFace';
 import type { DeviceProfile } from './profile';
 
 export interface KeyValueStore {
@@ -18,4 +20,7 @@ export interface DeviceEdges {
   readProfile: () => DeviceProfile;
   followZone: () => Promise<void>;
   reminders: Reminders;
+  /** Null where there are no widgets. */
+  drawWidgets: ((face: WidgetFace) => Promise<void>) | null;
+  backup: BackupEdges;
 }

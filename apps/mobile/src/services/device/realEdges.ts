@@ -2,6 +2,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { homeWidgets } from '../../widgets/homeWidgets';
+import { realBackupEdges } from '../backup/realBackupEdges';
 import { connect } from '../database/connection';
 import { createSystemReminders } from '../reminders/systemReminders';
 import type { DeviceEdges } from './edges';
@@ -15,4 +17,6 @@ export const realEdges: DeviceEdges = {
   readProfile,
   followZone,
   reminders: createSystemReminders(),
+  drawWidgets: homeWidgets?.drawWidgets ?? null,
+  backup: realBackupEdges,
 };

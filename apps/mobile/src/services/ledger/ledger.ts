@@ -28,15 +28,18 @@ export interface Ledger {
   catchUp: () => Promise<void>;
 }
 
-interface LedgerParts {
+interface LedgerParts<Arrivals> {
   sql: Sql;
   now: () => number;
   settings: () => Settings;
   profile: () => DeviceProfile;
-  onCommit: (newest: RescueSession | null) => void;
+  /** Takes in what was logged outside the app, before a change or a delay's deadline can overtake it. */
+  takeArrivals: (writing: Writing) => Promise<Arrivals>;
+  onCommit: (newest: RescueSession | null, arrivals: Arrivals) => void;
 }
 
-export function createLedger({ sql, now: clock, settings, profile, onCommit }: LedgerParts): Ledger {
+export function createLedger<Arrivals>(parts: LedgerParts<Arrivals>): Ledger {
+  const { sql, now: clock, settings, profile, takeArrivals, onCommit } = parts;
   const enqueue = createQueue();
 
   const read: Ledger['read'] = (query) => {
@@ -48,13 +51,14 @@ export function createLedger({ sql, now: clock, settings, profile, onCommit }: L
     read(async (reading) => {
       let touched = Infinity;
       const writing: Writing = { ...reading, touch: (at) => (touched = Math.min(touched, at)) };
-      const { result, newest } = await inTransaction(sql, async () => {
+      const { result, newest, arrivals } = await inTransaction(sql, async () => {
+        const arrivals = await takeArrivals(writing);
         const result = await change(writing);
         const newest = await settleNewestSession(writing);
-        await summarise(reading, touched);
-        return { result, newest };
+        await summarise(writing, touched);
+        return { result, newest, arrivals };
       });
-      onCommit(newest);
+      onCommit(newest, arrivals);
       return result;
     });
 

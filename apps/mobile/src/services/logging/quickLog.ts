@@ -1,5 +1,5 @@
 /** One-tap logging, with its tags and its Undo. */
-import { DOUBLE_TAP, resumeDelay } from '@interval/rules';
+import { DOUBLE_TAP, resumeDelay, toggled } from '@interval/rules';
 
 import { findEntry } from '../database/repositories/entries';
 import { newestSession, saveSessions } from '../database/repositories/sessions';
@@ -14,10 +14,6 @@ export interface QuickLog {
   toggleTag: (entryId: string, triggerId: string) => Promise<string[]>;
   /** Takes the cigarette back, and resumes the delay that it answered. */
   undo: (receipt: Receipt) => Promise<void>;
-}
-
-export function toggled(ids: readonly string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
 }
 
 export function createQuickLog(ledger: Ledger, newId: () => string): QuickLog {

@@ -1,13 +1,13 @@
 /** Android's exact-alarm permission, which expo-notifications uses but cannot report. */
-import { Linking, TurboModuleRegistry } from 'react-native';
+import { Linking } from 'react-native';
+
+import { loadIfLinked } from '../device/nativeOnly';
 
 type Permissions = typeof import('react-native-permissions');
 
-/** The library throws on import where its native side is missing, as in Expo Go. */
 function loadPermissions(): Permissions | null {
-  if (!TurboModuleRegistry.get('RNPermissions')) return null;
   // eslint-disable-next-line @typescript-eslint/no-require-imports
-  return require('react-native-permissions') as Permissions;
+  return loadIfLinked('RNPermissions', () => require('react-native-permissions'));
 }
 
 /** Where it cannot be checked, the alert is taken to be inexact. */

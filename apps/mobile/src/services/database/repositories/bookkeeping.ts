@@ -1,4 +1,6 @@
 /** Small values that must commit together with the data they describe. */
+import type { PortableSettings } from '@interval/records';
+
 import type { Sql } from '../sql';
 
 interface Bookkeeping {
@@ -6,6 +8,8 @@ interface Bookkeeping {
   summarised: { basis: string; through: number };
   /** What an interrupted Delete all data still has to clear. */
   wipe: 'settings' | 'files';
+  /** A restore's settings, until they are stored. */
+  restoredSettings: PortableSettings;
 }
 
 export async function readMark<Name extends keyof Bookkeeping>(
@@ -26,4 +30,8 @@ export function writeMark<Name extends keyof Bookkeeping>(
     name,
     JSON.stringify(value),
   );
+}
+
+export function clearMark(sql: Sql, name: keyof Bookkeeping): Promise<void> {
+  return sql.run('DELETE FROM bookkeeping WHERE name = ?', name);
 }

@@ -2,7 +2,7 @@
 import type { SmokeEntry } from '@interval/records';
 import type { Bounds } from '@interval/rules';
 
-import type { Sql } from '../sql';
+import { ALL_TIME, oneRow, type Sql } from '../sql';
 import { defineTable } from '../table';
 
 export const entryTable = defineTable<SmokeEntry>('entries', {
@@ -28,6 +28,11 @@ export function entriesIn(sql: Sql, { start, end }: Bounds): Promise<SmokeEntry[
     start,
     end,
   );
+}
+
+export async function countEntries(sql: Sql, { start, end }: Bounds = ALL_TIME): Promise<number> {
+  const query = 'SELECT count(*) AS n FROM entries WHERE deleted = 0 AND smokedAt >= ? AND smokedAt < ?';
+  return (await oneRow<{ n: number }>(sql, query, start, end)).n;
 }
 
 /** Newest first, carrying on after `last`. */

@@ -2,7 +2,7 @@
 import type { RescueSession } from '@interval/records';
 import { type Bounds, type RescueTally, timeWaited } from '@interval/rules';
 
-import { oneRow, type Sql } from '../sql';
+import { ALL_TIME, oneRow, type Sql } from '../sql';
 import { defineTable } from '../table';
 
 const COLUMNS = {
@@ -30,6 +30,10 @@ export function saveSessions(sql: Sql, sessions: readonly RescueSession[]): Prom
   );
 }
 
+export function allSessions(sql: Sql): Promise<RescueSession[]> {
+  return sessionTable.select(sql, 'ORDER BY rowid');
+}
+
 export function newestSessions(sql: Sql, limit: number): Promise<RescueSession[]> {
   return sessionTable.select(sql, 'ORDER BY rowid DESC LIMIT ?', limit);
 }
@@ -42,8 +46,6 @@ export async function newestSession(sql: Sql): Promise<RescueSession | null> {
 export async function hasHeldSession(sql: Sql): Promise<boolean> {
   return (await sql.all("SELECT 1 FROM sessions WHERE outcome = 'held' LIMIT 1")).length > 0;
 }
-
-const ALL_TIME: Bounds = { start: Number.MIN_SAFE_INTEGER, end: Number.MAX_SAFE_INTEGER };
 
 export function tallySessions(sql: Sql, { start, end }: Bounds = ALL_TIME): Promise<RescueTally> {
   return oneRow<RescueTally>(

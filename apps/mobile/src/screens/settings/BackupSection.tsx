@@ -1,0 +1,89 @@
+/** Sign in, Back up now, Restore and Sign out, with the question asked before anything is replaced. */
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow } from '../../components/common/Button';
+import { type Closable, Dialog } from '../../components/common/Dialog';
+import { ProblemLine } from '../../components/common/Field';
+import { Words } from '../../components/common/Words';
+import { Group, LinkRow } from '../../components/settings/Group';
+import { type Question, type Step, useBackup } from '../../hooks/useBackup';
+import { useFormat, useSettings } from '../../hooks/useSettings';
+import { useSubmit } from '../../hooks/useSubmit';
+import { showNotice } from '../../store/ui';
+
+export function BackupSection(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { backupSignedIn, backupAccountLabel, lastBackupAt } = useSettings();
+  const { isSetUp, run, busy, problem, question, closeQuestion } = useBackup();
+  // Signed out there is one row, and it also says why a session ended.
+  const problemAt = (step: Step): string | undefined =>
+    isSetUp && (!backupSignedIn || problem?.step === step) ? problem?.text : undefined;
+  const row = (step: Step, value?: string | null): ReactElement => (
+    <LinkRow
+      testID={`backup-${step}`}
+      label={t(`backup.${step}`)}
+      value={value ?? undefined}
+      busy={busy === step && step !== 'signIn'}
+      problem={problemAt(step)}
+      onPress={() => run(step)}
+    />
+  );
+  const last =
+    lastBackupAt === null ? t('backup.never') : t('backup.last', { time: format.moment(lastBackupAt) });
+  return (
+    <>
+      {backupSignedIn ? (
+        <Group title={t('backup.title')}>
+          {row('backUp', last)}
+          {row('restore')}
+          {row('signOut', backupAccountLabel)}
+        </Group>
+      ) : (
+        <Group title={t('backup.title')}>
+          {row('signIn', t(isSetUp ? 'backup.about' : 'problems.backupNotSetUp'))}
+        </Group>
+      )}
+      {question && <QuestionDialog question={question} onClose={closeQuestion} />}
+    </>
+  );
+}
+
+function QuestionDialog({ question, onClose }: Closable & { question: Question }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { kind, savedAt, cloudEntries, phoneEntries } = question;
+  const restoring = kind === 'restore';
+  const go = useSubmit(question.confirm, () => {
+    onClose();
+    showNotice({ text: t(restoring ? 'backup.restored' : 'backup.saved') });
+  });
+  const cancel = (): void => (go.busy ? undefined : onClose());
+  const counted = (label: string, count: number): ReactElement => (
+    <Words type="strong">
+      {t('common.labelled', { label, value: t('backup.entries', { count, n: format.number(count) }) })}
+    </Words>
+  );
+  return (
+    <Dialog
+      title={t(restoring ? 'backup.restoreTitle' : 'backup.replaceTitle')}
+      body={t(`backup.${kind}Body`, { time: format.moment(savedAt) })}
+      onCancel={cancel}
+    >
+      {cloudEntries !== null && counted(t('backup.inCloud'), cloudEntries)}
+      {counted(t('backup.onDevice'), phoneEntries)}
+      <ProblemLine text={go.problem} />
+      <ButtonRow>
+        <Button look="tinted" label={t('common.cancel')} onPress={cancel} />
+        <Button
+          testID="backup-confirm"
+          look="danger"
+          busy={go.busy}
+          label={t(restoring ? 'backup.restore' : 'backup.replace')}
+          onPress={() => go.run(undefined)}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}

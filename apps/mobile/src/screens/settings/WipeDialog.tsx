@@ -1,0 +1,61 @@
+/** Delete all data, behind a typed word. The cloud file goes first, so that a problem there deletes nothing. */
+import { sameWords } from '@interval/rules';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow } from '../../components/common/Button';
+import { type Closable, Dialog } from '../../components/common/Dialog';
+import { Field, ProblemLine } from '../../components/common/Field';
+import { ToggleRow } from '../../components/common/ToggleRow';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { useSubmit } from '../../hooks/useSubmit';
+
+export function WipeDialog({ onClose }: Closable): ReactElement {
+  const { t } = useTranslation();
+  const { deleteAllData, backups } = useServices();
+  const { backupSignedIn } = useSettings();
+  const queries = useQueryClient();
+  const word = t('wipe.word');
+  const [typed, setTyped] = useState('');
+  const [refused, setRefused] = useState(false);
+  const [alsoBackup, setAlsoBackup] = useState(false);
+  // Screens that are not in front still hold what they last read.
+  const wipe = useSubmit(deleteAllData, () => void queries.resetQueries());
+  const removeBackup = useSubmit(backups.removeCloudFile, () => wipe.run(undefined));
+  const cloudProblem = alsoBackup && removeBackup.problem;
+  const busy = wipe.busy || removeBackup.busy;
+  const cancel = (): void => (busy ? undefined : onClose());
+  const confirm = (withBackup: boolean): void =>
+    sameWords(typed, word) ? (withBackup ? removeBackup : wipe).run(undefined) : setRefused(true);
+
+  return (
+    <Dialog title={t('wipe.title')} body={t('wipe.body')} onCancel={cancel}>
+      {backupSignedIn && <ToggleRow label={t('wipe.alsoBackup')} on={alsoBackup} onChange={setAlsoBackup} />}
+      <Field
+        autoCapitalize="none"
+        autoCorrect={false}
+        label={t('wipe.label', { word })}
+        problem={refused && !sameWords(typed, word) ? t('wipe.mismatch', { word }) : wipe.problem}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      {cloudProblem && <ProblemLine text={`${t('wipe.nothingDeleted')}\n${cloudProblem}`} />}
+      <ButtonRow>
+        <Button look="tinted" label={t('common.cancel')} onPress={cancel} />
+        {(backupSignedIn || !cloudProblem) && (
+          <Button
+            look="danger"
+            busy={busy}
+            label={t(cloudProblem ? 'common.retry' : 'common.delete')}
+            onPress={() => confirm(alsoBackup)}
+          />
+        )}
+      </ButtonRow>
+      {cloudProblem && (
+        <Button look="dangerPlain" label={t('wipe.deviceOnly')} onPress={() => confirm(false)} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,58 @@
+/** Being signed in: the session token, the settings that show it, and the client that uses it. */
+import { type BackupClient, BackupFailure } from '@interval/backup-client';
+import type { Settings } from '@interval/records';
+
+import { Refusal } from '../refusal';
+import type { BackupEdges } from './backupEdges';
+
+export interface Account {
+  /** Calls the server, unless there is none or no connection. Every failure is a refusal. */
+  call: <Result>(work: (client: BackupClient) => Promise<Result>) => Promise<Result>;
+  signIn: () => Promise<void>;
+  /** The Google grant is left in place, since other phones may be using it. */
+  signOut: () => Promise<void>;
+  /** Removes what a kill, a wipe or an earlier install left behind. */
+  tidy: () => Promise<void>;
+}
+
+interface AccountParts {
+  edges: BackupEdges;
+  settings: () => Settings;
+  changeSettings: (change: Partial<Settings>) => Promise<void>;
+}
+
+export function createAccount({ edges, settings, changeSettings }: AccountParts): Account {
+  async function signOut(): Promise<void> {
+    await changeSettings({ backupSignedIn: false, backupAccountLabel: null, lastBackupAt: null });
+    await edges.token.remove();
+  }
+
+  const client = edges.connect?.({ getToken: edges.token.read, onSignedOut: signOut });
+
+  const call: Account['call'] = async (work) => {
+    if (!client) throw new Refusal('backupNotSetUp');
+    if (await edges.isOffline()) throw new Refusal('offline');
+    return work(client).catch((error: unknown) => {
+      throw error instanceof BackupFailure ? new Refusal(error.problem) : error;
+    });
+  };
+
+  return {
+    call,
+    signIn: () =>
+      call(async (client) => {
+        const proof = await edges.askGoogle().catch((error: unknown) => {
+          throw error instanceof Refusal ? error : new Refusal('signInRefused');
+        });
+        if (!proof) return;
+        const { token, label, savedAt } = await client.signIn(proof);
+        await edges.token.write(token);
+        await changeSettings({ backupSignedIn: true, backupAccountLabel: label, lastBackupAt: savedAt });
+      }),
+    signOut,
+    async tidy() {
+      if (!settings().backupSignedIn) await edges.token.remove();
+      await edges.file.remove();
+    },
+  };
+}

@@ -1,0 +1,134 @@
+/** Back up now and Restore. Neither replaces a history without first showing what would go. */
+import type { CloudFile } from '@interval/backup-client';
+import {
+  type BackupContents,
+  type BackupFileProblem,
+  readBackupFile,
+  type Settings,
+  type SmokeEntry,
+} from '@interval/records';
+
+import { countEntries } from '../database/repositories/entries';
+import type { Ledger } from '../ledger/ledger';
+import type { Queue } from '../queue';
+import { Refusal } from '../refusal';
+import type { SettingsFile } from '../settings/settingsFile';
+import type { Account } from './account';
+import type { BackupEdges } from './backupEdges';
+import { exportContents, finishRestore, replaceContents } from './contents';
+
+export interface Question {
+  kind: 'replaceUnseen' | 'replaceDamaged' | 'restore';
+  savedAt: number;
+  /** Null where the cloud file cannot be read. */
+  cloudEntries: number | null;
+  phoneEntries: number;
+  /** Goes ahead. Until then nothing has been sent or replaced. */
+  confirm: () => Promise<void>;
+}
+
+export interface Backups extends Pick<Account, 'signIn' | 'signOut'> {
+  isSetUp: boolean;
+  /** Null once the backup is saved. */
+  backUp: () => Promise<Question | null>;
+  restore: () => Promise<Question>;
+  removeCloudFile: () => Promise<void>;
+}
+
+interface BackupParts {
+  edges: BackupEdges;
+  account: Account;
+  ledger: Ledger;
+  settingsFile: SettingsFile;
+  changeSettings: (change: Partial<Settings>) => Promise<void>;
+  catchUp: () => Promise<void>;
+  /** Shared with Delete all data, so that neither runs in the middle of the other. */
+  inTurn: Queue;
+}
+
+type Download = Omit<CloudFile, 'text'> & { contents: BackupContents | BackupFileProblem };
+
+const kept = (entries: readonly SmokeEntry[]): SmokeEntry[] => entries.filter(({ deleted }) => !deleted);
+
+export function createBackups(parts: BackupParts): Backups {
+  const { edges, account, ledger, settingsFile, changeSettings, catchUp, inTurn } = parts;
+
+  async function throughFile(text: string): Promise<string> {
+    try {
+      await edges.file.write(text);
+      const stored = await edges.file.read();
+      if (stored?.length !== text.length) throw new Refusal('notSaved');
+      return stored;
+    } finally {
+      await edges.file.remove();
+    }
+  }
+
+  /** Storing the time is a write, so it also brings in the widgets' taps. */
+  async function download(): Promise<Download | null> {
+    const file = await account.call((client) => client.download());
+    await changeSettings({ lastBackupAt: file?.savedAt ?? null });
+    if (!file) return null;
+    const { text, ...about } = file;
+    return { ...about, contents: readBackupFile(await throughFile(text)) };
+  }
+
+  async function upload(text: string, revision: string | null): Promise<void> {
+    const file = await throughFile(text);
+    await changeSettings({ lastBackupAt: await account.call((client) => client.upload(file, revision)) });
+  }
+
+  async function backUp(): Promise<Question | null> {
+    const cloud = await download();
+    if (cloud?.contents === 'backupNewer') throw new Refusal('newerSchema');
+    const { text, entries } = await ledger.read(exportContents);
+    if (!cloud) return upload(text, null).then(() => null);
+
+    const { contents, revision, savedAt } = cloud;
+    const inCloud = typeof contents === 'string' ? null : kept(contents.entries);
+    const seen = new Set(entries.map(({ id }) => id));
+    if (inCloud?.every(({ id }) => seen.has(id))) return upload(text, revision).then(() => null);
+    return {
+      kind: inCloud ? 'replaceUnseen' : 'replaceDamaged',
+      savedAt,
+      cloudEntries: inCloud?.length ?? null,
+      phoneEntries: kept(entries).length,
+      confirm: () =>
+        inTurn(async () => {
+          await catchUp();
+          await upload((await ledger.read(exportContents)).text, revision);
+        }),
+    };
+  }
+
+  async function restore(): Promise<Question> {
+    const cloud = await download();
+    if (!cloud) throw new Refusal('noBackup');
+    const { contents, savedAt } = cloud;
+    if (typeof contents === 'string') throw new Refusal(contents);
+    return {
+      kind: 'restore',
+      savedAt,
+      cloudEntries: kept(contents.entries).length,
+      phoneEntries: await ledger.read(({ sql }) => countEntries(sql)),
+      confirm: () =>
+        inTurn(async () => {
+          // Queued together, so that no write meets the new rows under the old settings.
+          const steps = [
+            ledger.write((writing) => replaceContents(writing, contents)),
+            finishRestore(ledger, settingsFile),
+          ];
+          await Promise.all(steps).finally(catchUp);
+        }),
+    };
+  }
+
+  return {
+    isSetUp: edges.connect !== null,
+    signIn: account.signIn,
+    signOut: () => inTurn(account.signOut),
+    backUp: () => inTurn(backUp),
+    restore: () => inTurn(restore),
+    removeCloudFile: () => inTurn(() => account.call((client) => client.remove())),
+  };
+}

@@ -1,0 +1,59 @@
+/** The whole database, out to a backup and back. */
+import { type BackupContents, type SmokeEntry, writeBackupFile } from '@interval/records';
+import { settleDelay } from '@interval/rules';
+
+import { emptyDatabase } from '../database/emptyDatabase';
+import { achievementTable } from '../database/repositories/achievements';
+import { clearMark, readMark, writeMark } from '../database/repositories/bookkeeping';
+import { entryTable } from '../database/repositories/entries';
+import { allSessions, saveSessions } from '../database/repositories/sessions';
+import { dayAnswerTable } from '../database/repositories/timeline';
+import { allTriggers, triggerTable } from '../database/repositories/triggers';
+import type { Ledger, Reading, Writing } from '../ledger/ledger';
+import type { SettingsFile } from '../settings/settingsFile';
+
+export async function exportContents({
+  sql,
+  settings,
+}: Reading): Promise<{ text: string; entries: SmokeEntry[] }> {
+  const entries = await entryTable.select(sql, 'ORDER BY rowid');
+  const text = writeBackupFile({
+    entries,
+    triggers: await allTriggers(sql),
+    sessions: await allSessions(sql),
+    achievements: await achievementTable.select(sql, 'ORDER BY key'),
+    dayAnswers: await dayAnswerTable.select(sql, 'ORDER BY day'),
+    settings,
+  });
+  return { text, entries };
+}
+
+/** Settings live outside SQLite, so they commit with the rows as a mark, and `finishRestore` stores them. */
+export async function replaceContents(writing: Writing, contents: BackupContents): Promise<void> {
+  const { sql } = writing;
+  await emptyDatabase(sql);
+  await triggerTable.save(sql, contents.triggers);
+  await entryTable.save(sql, contents.entries);
+  await saveSessions(
+    sql,
+    contents.sessions.map((session) => settleDelay(session, Infinity)),
+  );
+  await achievementTable.save(sql, contents.achievements);
+  await dayAnswerTable.save(sql, contents.dayAnswers);
+
+  const { onboardedAt, disclaimerAccepted } = writing.settings;
+  const settings = { ...contents.settings, onboardedAt, disclaimerAccepted };
+  await writeMark(sql, 'restoredSettings', settings);
+  // Achievements must be judged against the restored baseline, not this phone's.
+  writing.settings = { ...writing.settings, ...settings };
+}
+
+/** Does nothing unless a restore's settings are waiting. */
+export function finishRestore(ledger: Ledger, settingsFile: SettingsFile): Promise<void> {
+  return ledger.read(async ({ sql }) => {
+    const settings = await readMark(sql, 'restoredSettings');
+    if (settings === null) return;
+    await settingsFile.save(settings);
+    await clearMark(sql, 'restoredSettings');
+  });
+}

@@ -1,0 +1,78 @@
+/** What a widget says, from the snapshot and the taps since. It never opens the database. */
+import { contains, elapsed, periodBounds, wholeMinutes } from '@interval/rules';
+
+import { createFormat } from '../../i18n/format';
+import { formattingTag, resolveLanguage, translatorFor } from '../../i18n/languages';
+import type { DeviceEdges } from '../device/edges';
+import { openSettingsFile } from '../settings/settingsFile';
+import { pendingTaps, readSnapshot, type WidgetSnapshot } from './widgetShelf';
+
+export type WidgetEdges = Pick<DeviceEdges, 'now' | 'newId' | 'storage' | 'readProfile' | 'reminders'>;
+
+export interface WidgetFace {
+  /** "48 min"; null where there is no time to show. */
+  figure: string | null;
+  /** "since 14:05", or why there is no figure. */
+  detail: string;
+  /** Today's count, or that the last tap was not saved. */
+  footer: string | null;
+  logLabel: string;
+  /** False before onboarding is done. */
+  canLog: boolean;
+}
+
+export interface WidgetState {
+  onboarded: boolean;
+  locale: string | null;
+  snapshot: WidgetSnapshot | null;
+  /** The times of taps that the snapshot does not include. */
+  tapTimes: number[];
+  lastSmokedAt: number | null;
+}
+
+export async function readWidgetState({ storage }: WidgetEdges): Promise<WidgetState> {
+  // Taps first: the app writes the snapshot that counts a tap before it removes the tap.
+  const taps = await pendingTaps(storage);
+  const snapshot = await readSnapshot(storage);
+  const { onboardedAt, locale } = (await openSettingsFile(storage)).current();
+  const tapTimes = taps.filter(({ id }) => !snapshot?.countedTaps.includes(id)).map(({ at }) => at);
+  const last = Math.max(snapshot?.lastSmokedAt ?? -Infinity, ...tapTimes);
+  return {
+    onboarded: onboardedAt !== null,
+    locale,
+    snapshot,
+    tapTimes,
+    lastSmokedAt: Number.isFinite(last) ? last : null,
+  };
+}
+
+export async function readWidgetFace(edges: WidgetEdges, tapWasLost = false): Promise<WidgetFace> {
+  const { onboarded, locale, snapshot, tapTimes, lastSmokedAt: last } = await readWidgetState(edges);
+  const now = edges.now();
+  const { languageTags, uses24HourClock, weekStartsOn } = edges.readProfile();
+  const t = translatorFor(locale, languageTags);
+  const tag = formattingTag(resolveLanguage(locale, languageTags), languageTags);
+  const format = createFormat(t, tag, uses24HourClock, edges.now);
+
+  const today = periodBounds('day', now, weekStartsOn);
+  const since = (at: number): string =>
+    contains(today, at)
+      ? format.clock(at)
+      : t('time.dayAndTime', { day: format.date(at, 'short'), time: format.clock(at) });
+  const count =
+    snapshot &&
+    (contains(today, snapshot.writtenAt) ? snapshot.todayCount : 0) +
+      tapTimes.filter((at) => contains(today, at)).length;
+  const countLine = count === null ? null : t('common.labelled', { label: t('figures.count'), value: count });
+
+  return {
+    figure: last === null ? null : t('time.minutes', { m: format.number(wholeMinutes(elapsed(last, now))) }),
+    detail:
+      last === null
+        ? t(snapshot && onboarded ? 'home.empty' : 'widget.openApp')
+        : t('widget.since', { time: since(last) }),
+    footer: tapWasLost ? t('widget.notSaved') : countLine,
+    logLabel: t('widget.log'),
+    canLog: onboarded,
+  };
+}

@@ -1,0 +1,15 @@
+/** The widget's Log button. The tap waits on the shelf until the app next writes. */
+import { DOUBLE_TAP } from '@interval/rules';
+
+import { readWidgetState, type WidgetEdges } from './widgetFace';
+import { addTap } from './widgetShelf';
+
+export async function recordWidgetTap(edges: WidgetEdges, at: number): Promise<void> {
+  const { onboarded, snapshot, lastSmokedAt } = await readWidgetState(edges);
+  if (!onboarded || (lastSmokedAt !== null && Math.abs(at - lastSmokedAt) <= DOUBLE_TAP)) return;
+  await addTap(edges.storage, { id: edges.newId(), at });
+
+  // The tap answers this delay, so its alert has nothing left to ask.
+  const delay = snapshot?.runningDelay;
+  if (delay && at < delay.endsAt) await edges.reminders.cancel(delay.id).catch(() => undefined);
+}

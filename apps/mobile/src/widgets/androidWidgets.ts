@@ -1,0 +1,30 @@
+/** The two calls into the widget library: answering the system, and redrawing for the app. */
+import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+
+import { createQueue } from '../services/queue';
+import { readWidgetFace, type WidgetEdges, type WidgetFace } from '../services/widget/widgetFace';
+import { recordWidgetTap } from '../services/widget/widgetTap';
+import { LOG_CLICK, MEDIUM_WIDGET, SMALL_WIDGET, widgetPicture } from './WidgetCard';
+
+export async function drawWidgets(face: WidgetFace): Promise<void> {
+  for (const widgetName of [SMALL_WIDGET, MEDIUM_WIDGET]) {
+    await requestWidgetUpdate({ widgetName, renderWidget: () => widgetPicture(widgetName, face) });
+  }
+}
+
+export function answerWidgets(edges: WidgetEdges): void {
+  // The two halves of a double tap arrive as two tasks at once.
+  const enqueue = createQueue();
+  registerWidgetTaskHandler(({ widgetInfo, clickAction, renderWidget }) => {
+    const at = edges.now();
+    return enqueue(async () => {
+      if (clickAction !== LOG_CLICK)
+        return renderWidget(widgetPicture(widgetInfo.widgetName, await readWidgetFace(edges)));
+      const lost = await recordWidgetTap(edges, at).then(
+        () => false,
+        () => true,
+      );
+      await drawWidgets(await readWidgetFace(edges, lost));
+    });
+  });
+}
