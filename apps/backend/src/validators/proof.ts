@@ -1,0 +1,18 @@
+/** The body of a sign-in. */
+import { z } from 'zod';
+
+import { Refusal } from '../services/refusal';
+
+const proofShape = z.object({
+  idToken: z.string().min(1),
+  serverAuthCode: z.string().min(1),
+  redirectUri: z.url().optional(),
+});
+
+export type Proof = z.infer<typeof proofShape>;
+
+export function proofOf(body: unknown): Proof {
+  const { data } = proofShape.safeParse(body);
+  if (!data) throw new Refusal('badRequest');
+  return data;
+}
