@@ -1,0 +1,157 @@
+/** One contract, held by the HTTP client over the real server and by the in-memory stand-in. */
+import { BackupFailure } from '@interval/backup-client';
+import { createMemoryCloud } from '@interval/backup-client/src/inMemory';
+import { BACKUP_BYTES_LIMIT, BACKUP_SCHEMA_VERSION } from '@interval/records';
+
+import { startBackupStack } from './support/backupStack';
+import { EMAIL, fileWith, historyOf, phoneAt, phoneWith } from './support/phone';
+
+async function overHttp() {
+  const { url, google, close } = await startBackupStack();
+  const proof = google.consent(EMAIL);
+  return {
+    close,
+    phone: phoneAt(url),
+    proof: () => google.consent(EMAIL),
+    timeOut(token) {
+      google.intercept = () => undefined;
+      return phoneAt(url, token, 50);
+    },
+    endGrant() {
+      google.revoke(EMAIL);
+      return proof;
+    },
+    storeNewer: () => google.plant(EMAIL, fileWith('later', BACKUP_SCHEMA_VERSION + 1)),
+  };
+}
+
+async function inMemory() {
+  const cloud = createMemoryCloud();
+  const proof = { idToken: 'id', serverAuthCode: 'code' };
+  return {
+    close: async () => undefined,
+    phone: phoneWith(cloud.connect),
+    proof: () => proof,
+    timeOut(token) {
+      cloud.behaviour = 'timeOut';
+      return phoneWith(cloud.connect, token);
+    },
+    endGrant() {
+      cloud.behaviour = 'unauthorized';
+      return proof;
+    },
+    storeNewer: () => (cloud.behaviour = 'newerSchema'),
+  };
+}
+
+const CALLS = [
+  ['download', (phone) => phone.download()],
+  ['upload', (phone) => phone.upload(fileWith('a'), null)],
+  ['remove', (phone) => phone.remove()],
+];
+
+describe.each([
+  ['over HTTP', overHttp],
+  ['in memory', inMemory],
+])('the backup client %s', (_name, start) => {
+  let cloud, phone;
+  beforeEach(async () => {
+    cloud = await start();
+    phone = cloud.phone;
+    phone.token = (await phone.signIn(cloud.proof())).token;
+  });
+  afterEach(() => cloud.close());
+
+  test('sign-in gives the account and the time of its backup', async () => {
+    expect(await phone.signIn(cloud.proof())).toEqual({
+      token: expect.any(String),
+      label: EMAIL,
+      savedAt: null,
+    });
+    const savedAt = await phone.upload(fileWith('a'), null);
+    expect(await phone.signIn(cloud.proof())).toMatchObject({ savedAt });
+  });
+
+  test('gives back exactly the text that was sent', async () => {
+    expect(await phone.download()).toBeNull();
+    const text = ' { "note": "żółć ☕",\n  "schemaVersion": 1 }\n';
+    const savedAt = await phone.upload(text, null);
+    expect(await phone.download()).toEqual({ text, schemaVersion: 1, savedAt, revision: expect.any(String) });
+  });
+
+  test('73,000 entries go there and back unchanged', async () => {
+    const text = historyOf(73_000);
+    await phone.upload(text, null);
+    expect((await phone.download()).text === text).toBe(true);
+  });
+
+  test('replaces only the revision named', async () => {
+    const changed = { problem: 'cloudChanged' };
+    await phone.upload(fileWith('first'), null);
+    const { revision } = await phone.download();
+    await expect(phone.upload(fileWith('blind'), null)).rejects.toMatchObject(changed);
+    await phone.upload(fileWith('second'), revision);
+    await expect(phone.upload(fileWith('stale'), revision)).rejects.toMatchObject(changed);
+
+    const latest = await phone.download();
+    expect(latest.text).toBe(fileWith('second'));
+    await phone.remove();
+    await expect(phone.upload(fileWith('gone'), latest.revision)).rejects.toMatchObject(changed);
+  });
+
+  test('removes the file, and succeeds where there is none', async () => {
+    await phone.upload(fileWith('a'), null);
+    await phone.remove();
+    await phone.remove();
+    expect(await phone.download()).toBeNull();
+  });
+
+  test("takes a later app's file", async () => {
+    await phone.upload(fileWith('old'), null);
+    await phone.upload(fileWith('new', 7), (await phone.download()).revision);
+    expect(await phone.download()).toMatchObject({ schemaVersion: 7 });
+  });
+
+  test('reports a newer schema and never replaces it', async () => {
+    cloud.storeNewer();
+    const { schemaVersion, revision, text } = await phone.download();
+    expect(schemaVersion).toBe(BACKUP_SCHEMA_VERSION + 1);
+    await expect(phone.upload(fileWith('a'), revision)).rejects.toMatchObject({ problem: 'newerSchema' });
+    expect(await phone.download()).toMatchObject({ text });
+  });
+
+  test.each([
+    ['that is too long', () => fileWith('a'.repeat(BACKUP_BYTES_LIMIT)), 'tooLarge'],
+    ['that is too long only in bytes', () => fileWith('☕'.repeat(BACKUP_BYTES_LIMIT / 2)), 'tooLarge'],
+    ['that is no backup', () => '{"schemaVersion":', 'serverDown'],
+  ])('stores no text %s', async (_what, text, problem) => {
+    await expect(phone.upload(text(), null)).rejects.toMatchObject({ problem });
+    expect(await phone.download()).toBeNull();
+  });
+
+  test('a refused sign-in signs nobody out', async () => {
+    await expect(phone.signIn(cloud.endGrant())).rejects.toMatchObject({ problem: 'signInRefused' });
+    expect(phone.signOuts).toBe(0);
+  });
+
+  describe.each(CALLS)('%s', (_call, call) => {
+    test('times out and stays signed in', async () => {
+      const waiting = cloud.timeOut(phone.token);
+      const failure = await call(waiting).catch((error) => error);
+      expect(failure).toBeInstanceOf(BackupFailure);
+      expect([failure.problem, waiting.signOuts]).toEqual(['timedOut', 0]);
+    });
+
+    test('signs out before failing, once the grant has ended', async () => {
+      cloud.endGrant();
+      await expect(call(phone)).rejects.toMatchObject({ problem: 'signedOut' });
+      expect(phone.signOuts).toBe(1);
+    });
+
+    test('signs out where there is no token', async () => {
+      phone.token = null;
+      await expect(call(phone)).rejects.toMatchObject({ problem: 'signedOut' });
+      expect(phone.signOuts).toBe(1);
+    });
+  });
+});

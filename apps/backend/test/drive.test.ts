@@ -1,0 +1,129 @@
+/** The file in Drive, and what Drive's failures become. */
+import { BACKUP_BYTES_LIMIT } from '@interval/records';
+
+import { startBackupStack } from './support/backupStack';
+import { sendDriveError } from './support/fakeDrive';
+import { EMAIL, fileWith, signedInPhone } from './support/phone';
+
+let stack, google, phone;
+beforeEach(async () => {
+  ({ google } = stack = await startBackupStack());
+  phone = await signedInPhone(stack);
+  google.plant(EMAIL, fileWith('old'));
+});
+afterEach(() => stack.close());
+
+const isUpload = ({ method }) => method === 'PUT';
+const isDownload = ({ query }) => query.alt === 'media';
+
+function when(matches, answer) {
+  google.intercept = (request, response, next) => (matches(request) ? answer(response, next) : next());
+}
+
+const replace = async (text) => phone.upload(text, (await phone.download()).revision);
+
+test('of files that share the name, on any page, the newest is read and replaced', async () => {
+  google.plant(EMAIL, fileWith('newer'));
+  google.plant(EMAIL, 'unrelated', 'other.json');
+  expect(await phone.download()).toMatchObject({ text: fileWith('newer') });
+  await replace(fileWith('newest'));
+  expect(google.textsOf(EMAIL)).toEqual([fileWith('old'), 'unrelated', fileWith('newest')]);
+});
+
+test('deleting removes every copy and nothing else', async () => {
+  google.plant(EMAIL, fileWith('newer'));
+  google.plant(EMAIL, 'unrelated', 'other.json');
+  await phone.remove();
+  expect(google.textsOf(EMAIL)).toEqual(['unrelated']);
+});
+
+test('a delete that fails half-way leaves the newest copy', async () => {
+  google.plant(EMAIL, fileWith('newer'));
+  when(
+    ({ method }) => method === 'DELETE' && google.textsOf(EMAIL).length === 1,
+    (response) => sendDriveError(response, 500, 'backendError'),
+  );
+  await expect(phone.remove()).rejects.toMatchObject({ problem: 'serverDown' });
+  expect(google.textsOf(EMAIL)).toEqual([fileWith('newer')]);
+});
+
+test('a file that another phone has just deleted counts as deleted', async () => {
+  when(
+    ({ method }) => method === 'DELETE',
+    (response) => sendDriveError(response, 404, 'notFound'),
+  );
+  await expect(phone.remove()).resolves.toBeUndefined();
+});
+
+test.each(['{"schemaVersion":1,"entr', '', '[]'])(
+  'a damaged file, %j, is handed over and can be replaced',
+  async (text) => {
+    google.plant(EMAIL, text);
+    expect(await phone.download()).toMatchObject({ text, schemaVersion: null });
+    await replace(fileWith('whole'));
+    expect(google.fileOf(EMAIL)).toBe(fileWith('whole'));
+  },
+);
+
+test('a stored file over the limit is not fetched', async () => {
+  google.plant(EMAIL, 'a'.repeat(BACKUP_BYTES_LIMIT + 1));
+  await expect(phone.download()).rejects.toMatchObject({ problem: 'tooLarge' });
+});
+
+test('a file that arrives while an upload is being checked is kept', async () => {
+  const { revision } = await phone.download();
+  when(isDownload, (_response, next) => {
+    google.plant(EMAIL, fileWith('other phone'));
+    next();
+  });
+  await expect(phone.upload(fileWith('new'), revision)).rejects.toMatchObject({ problem: 'cloudChanged' });
+  expect(google.fileOf(EMAIL)).toBe(fileWith('other phone'));
+});
+
+test('a full Drive keeps the old file', async () => {
+  google.driveFull = true;
+  await expect(replace(fileWith('new'))).rejects.toMatchObject({ problem: 'driveFull' });
+  expect(google.textsOf(EMAIL)).toEqual([fileWith('old')]);
+});
+
+test('an upload that breaks off keeps the old file', async () => {
+  when(isUpload, (response) => response.destroy());
+  await expect(replace(fileWith('new'))).rejects.toMatchObject({ problem: 'serverDown' });
+  expect(google.textsOf(EMAIL)).toEqual([fileWith('old')]);
+});
+
+describe.each([
+  ['listing', ({ path }) => path === '/drive/v3/files'],
+  ['reading', isDownload],
+  ['writing', isUpload],
+])('while %s', (_step, matches) => {
+  test.each([
+    [403, 'userRateLimitExceeded', 'busy'],
+    [429, 'rateLimitExceeded', 'busy'],
+    [403, 'insufficientPermissions', 'driveNotGranted'],
+    [403, 'accessNotConfigured', 'serverDown'],
+    [503, 'backendError', 'serverDown'],
+  ])('Drive’s %i %s is %s, and signs nobody out', async (status, reason, problem) => {
+    when(matches, (response) => sendDriveError(response, status, reason));
+    await expect(replace(fileWith('new'))).rejects.toMatchObject({ problem });
+    expect([phone.signOuts, google.fileOf(EMAIL)]).toEqual([0, fileWith('old')]);
+  });
+});
+
+test.each([
+  [401, 'invalid_client', 'serverDown'],
+  [429, 'slow_down', 'busy'],
+  [500, 'internal_failure', 'serverDown'],
+])('the token endpoint’s %i %s is %s, and signs nobody out', async (status, error, problem) => {
+  google.intercept = (_request, response) => response.status(status).json({ error });
+  await expect(phone.download()).rejects.toMatchObject({ problem });
+  expect(phone.signOuts).toBe(0);
+});
+
+test('a listing that cannot be read is not taken for an empty folder', async () => {
+  when(
+    ({ path }) => path === '/drive/v3/files',
+    (response) => response.send('<html></html>'),
+  );
+  await expect(phone.download()).rejects.toMatchObject({ problem: 'serverDown' });
+});

@@ -1,0 +1,68 @@
+/** The server's settings, and the real process starting from them. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+
+import { readSettings } from '../src/config/settings';
+import { makeParts } from '../src/services/parts';
+import { variablesFor } from './support/backupStack';
+import { startFakeGoogle } from './support/fakeGoogle';
+import { EMAIL, fileWith, phoneAt } from './support/phone';
+
+let google, variables;
+beforeAll(async () => {
+  google = await startFakeGoogle();
+  variables = { ...variablesFor(google), HOST: '127.0.0.1', PORT: '0' };
+});
+afterAll(() => google.close());
+
+const launch = (changes) =>
+  spawn(process.execPath, ['--import', 'tsx', 'src/server.ts'], {
+    cwd: join(__dirname, '..'),
+    env: { ...process.env, ...variables, ...changes },
+  });
+
+test('the server starts, keeps a backup and stops', async () => {
+  const child = launch();
+  const exited = once(child, 'exit');
+  try {
+    const [greeting] = await once(child.stdout, 'data');
+    const phone = phoneAt(`http://${/127\S+/.exec(greeting)}`);
+    phone.token = (await phone.signIn(google.consent(EMAIL))).token;
+    await phone.upload(fileWith('a'), null);
+    expect(google.fileOf(EMAIL)).toBe(fileWith('a'));
+  } finally {
+    child.kill();
+  }
+  expect(await exited).toEqual([0, null]);
+});
+
+test('the server refuses to start, and names each faulty setting but not its value', async () => {
+  const child = launch({ GOOGLE_CLIENT_ID: '', GOOGLE_CLIENT_SECRET: ' ', SESSION_SECRET: 'hunter2' });
+  const [complaint, [status]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+  expect(status).toBe(1);
+  expect(complaint).toMatch(
+    /GOOGLE_CLIENT_ID is missing\nGOOGLE_CLIENT_SECRET is missing\nSESSION_SECRET is weak/,
+  );
+  expect(complaint).not.toContain('hunter2');
+});
+
+test.each([
+  ['GOOGLE_CLIENT_ID', 'your-client-id'],
+  ['SESSION_SECRET', 'ab'.repeat(32)],
+  ['PORT', 'eighty'],
+  ['ALLOWED_ORIGINS', '*'],
+  ['ALLOWED_ORIGINS', 'https://example.com/app'],
+  ['TRUSTED_PROXIES', 'true'],
+  ['CALLS_PER_MINUTE', '0'],
+  ['FAKE_GOOGLE_URL', 'https://example.com'],
+])('%s may not be %s', (name, value) => {
+  expect(() => readSettings({ ...variables, [name]: value })).toThrow(new RegExp(`^${name} (must|is weak)`));
+});
+
+test('by default no site or proxy is trusted, and a call ends inside the app’s 15 s', () => {
+  const { settings, deadlineMs } = makeParts(readSettings({ ...variables, CALLS_PER_MINUTE: '' }));
+  expect(settings).toMatchObject({ ALLOWED_ORIGINS: [], TRUSTED_PROXIES: 0, CALLS_PER_MINUTE: 60 });
+  expect(deadlineMs).toBeLessThan(15_000);
+});
