@@ -2,6 +2,8 @@
 module.exports = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/**/*.test.ts'],
+  // jose ships only as an ES module.
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
   transform: {
     '\\.[jt]s$': [
       'babel-jest',

@@ -16,7 +16,7 @@ test('acceptance 11: back up, delete all data, and restore', async ({ phone, sta
   await phone.id('tab-settings').click();
   await signIn(phone, stack);
   await phone.id('backup-backUp').click();
-  await expect(phone.text('Backup saved.')).toBeVisible();
+  await expect(phone.id('notice')).toContainText('Backup saved.');
 
   await phone.text('Delete all data').click();
   await phone.page.getByRole('textbox').fill('delete');
@@ -33,7 +33,7 @@ test('acceptance 11: back up, delete all data, and restore', async ({ phone, sta
   await signIn(phone, stack);
   await phone.id('backup-restore').click();
   await phone.id('backup-confirm').click();
-  await expect(phone.text('Backup restored.')).toBeVisible();
+  await expect(phone.id('notice')).toContainText('Backup restored.');
   await expect(phone.text(/^Last backup: /)).toBeVisible();
   await phone.id('tab-history').click();
   await expect(phone.id('history-row')).toHaveText([
@@ -71,7 +71,7 @@ test('acceptance 12: offline, logging and Insights work, and Back up now says so
   await expect(phone.id('insights-count')).toHaveText('6');
   await phone.id('tab-settings').click();
   await phone.id('backup-backUp').click();
-  await expect(phone.text('No connection, try later')).toBeVisible();
+  await expect(phone.id('backup-backUp')).toContainText('No connection, try later');
   expect(phone.requests).toEqual([]);
 });
 

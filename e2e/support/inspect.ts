@@ -23,7 +23,10 @@ export function layoutFaults(page: Page) {
       const cut = getComputedStyle(text).overflowY !== 'visible' && text.scrollHeight > text.clientHeight + 1;
       if (cut || text.scrollWidth > text.clientWidth + 1 || left < 0 || right > innerWidth)
         faults.push(`cut off: ${text.textContent}`);
-      for (const node of [...text.childNodes].filter((child) => child instanceof Text)) {
+      // An e-mail address has nowhere better to break.
+      for (const node of [...text.childNodes].filter(
+        (child) => child instanceof Text && !child.data.includes('@'),
+      )) {
         for (const word of node.data.matchAll(/\p{L}+|\d+/gu)) {
           const range = new Range();
           range.setStart(node, word.index);

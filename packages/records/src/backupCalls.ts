@@ -1,6 +1,8 @@
 /** What the backup server and its client agree on. */
 import { z } from 'zod';
 
+import { parseJsonAs } from './json';
+
 export const SIGN_IN_PATH = '/auth/google';
 export const BACKUP_PATH = '/backup';
 
@@ -33,15 +35,6 @@ export const PROBLEM_STATUS = {
 } as const;
 
 export type ServerProblem = keyof typeof PROBLEM_STATUS;
-
-/** Null where the text is not JSON of that shape. */
-export function parseJsonAs<Value>(shape: z.ZodType<Value>, text: string): Value | null {
-  try {
-    return shape.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
 
 const versioned = z.object({ schemaVersion: z.int().min(0) });
 

@@ -1,6 +1,7 @@
 /** The backup file. Its schema is an allow-list: a field that it does not name is neither written nor read. */
 import { z } from 'zod';
 
+import { parseJsonAs } from './json';
 import { BACKUP_BYTES_LIMIT, fitsLimit, NOTE_LIMIT, TRIGGER_LABEL_LIMIT } from './limits';
 import { portableSettingsSchema, type Settings } from './settings';
 import {
@@ -109,12 +110,7 @@ const newerSchema = z.object({ schemaVersion: z.int().gt(BACKUP_SCHEMA_VERSION) 
 /** Every row, or the reason why none can be used. */
 export function readBackupFile(text: string): BackupContents | BackupFileProblem {
   if (text.length > BACKUP_BYTES_LIMIT) return 'tooLarge';
-  let parsed: unknown;
-  try {
-    parsed = JSON.parse(text);
-  } catch {
-    return 'backupDamaged';
-  }
+  const parsed = parseJsonAs(z.unknown(), text);
   if (newerSchema.safeParse(parsed).success) return 'backupNewer';
   return fileSchema.safeParse(parsed).data ?? 'backupDamaged';
 }

@@ -1,5 +1,6 @@
 export * from './backupCalls';
 export * from './backupFile';
+export * from './json';
 export * from './limits';
 export * from './settings';
 export * from './types';

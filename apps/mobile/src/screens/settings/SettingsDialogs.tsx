@@ -32,6 +32,7 @@ export function LanguageDialog({ onClose }: Closable): ReactElement {
         />
       ))}
       <ProblemLine text={save.problem} />
+      <Button look="plain" label={t('common.cancel')} onPress={onClose} />
     </Dialog>
   );
 }

@@ -5,7 +5,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { Slot } from './backupEdges';
 
 const KEY = 'backup.session';
-const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenSlot: Slot = {
   read: () => SecureStore.getItemAsync(KEY, OPTIONS),

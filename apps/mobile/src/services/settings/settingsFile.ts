@@ -1,5 +1,6 @@
 /** The settings record in key-value storage, with a copy in memory. */
-import { checkSettings, DEFAULT_SETTINGS, readSettings, type Settings } from '@interval/records';
+import { checkSettings, parseJsonAs, readSettings, type Settings } from '@interval/records';
+import { z } from 'zod';
 
 import type { KeyValueStore } from '../device/edges';
 import { createQueue } from '../queue';
@@ -13,16 +14,8 @@ export interface SettingsFile {
   save: (change: Partial<Settings>) => Promise<void>;
 }
 
-function parseStored(text: string | null): Settings {
-  try {
-    return readSettings(JSON.parse(text ?? '{}'));
-  } catch {
-    return DEFAULT_SETTINGS;
-  }
-}
-
 export async function openSettingsFile(storage: KeyValueStore): Promise<SettingsFile> {
-  let settings = parseStored(await storage.getItem(KEY));
+  let settings = readSettings(parseJsonAs(z.unknown(), (await storage.getItem(KEY)) ?? ''));
   const enqueue = createQueue();
   return {
     current: () => settings,

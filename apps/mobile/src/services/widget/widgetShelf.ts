@@ -1,4 +1,5 @@
 /** What the app and its widgets leave for each other in key-value storage. */
+import { parseJsonAs } from '@interval/records';
 import { z } from 'zod';
 
 import type { KeyValueStore } from '../device/edges';
@@ -54,11 +55,7 @@ export function writeSnapshot(storage: KeyValueStore, snapshot: WidgetSnapshot):
 
 /** Null where it is missing or damaged. The app writes it again when it next runs. */
 export async function readSnapshot(storage: KeyValueStore): Promise<WidgetSnapshot | null> {
-  try {
-    return snapshotSchema.parse(JSON.parse((await storage.getItem(SNAPSHOT_KEY)) ?? ''));
-  } catch {
-    return null;
-  }
+  return parseJsonAs(snapshotSchema, (await storage.getItem(SNAPSHOT_KEY)) ?? '');
 }
 
 export async function clearShelf(storage: KeyValueStore): Promise<void> {
