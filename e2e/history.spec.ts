@@ -52,6 +52,7 @@ test('the language changes at once, and Delete all data leaves no note', async (
   await phone.id('tab-settings').click();
   await phone.text('Language').click();
   await phone.text('Deutsch').click();
+  await expect(phone.page.locator('html')).toHaveAttribute('lang', 'de');
   await phone.text('Alle Daten löschen').click();
   await phone.page.getByRole('textbox').fill('LÖSCHEN ');
   await phone.button('Löschen').click();

@@ -64,6 +64,9 @@ export async function tour(
   await go(['common.cancel', 'settings.privacy'], 'consent-accept');
   await go(['common.cancel', 'settings.language'], 'settings.system');
   await go(['settings.system', 'triggers.title'], 'triggers.hint');
+  await go(['triggers.add'], 'triggers.name');
+  await go(['common.save'], 'problems.labelBlank');
+  await find('common.cancel').click();
   await back();
   await signIn(phone, stack);
   await go(['backup-backUp'], 'backup.saved');
@@ -80,4 +83,7 @@ export async function tour(
 
   await phone.open({ time: '2027-02-14 09:00' });
   await go([], 'comeback.didntLog');
+  await phone.putDatabase(Buffer.from('not a database '.repeat(400)));
+  await phone.load();
+  await go([], 'startup.title');
 }

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 
 import { createFormat, type Format } from '../i18n/format';
 import { formattingTag, i18n, resolveLanguage } from '../i18n/languages';
+import { markPageLanguage } from '../i18n/pageLanguage';
 import type { DeviceProfile } from '../services/device/profile';
 
 interface Preferences {
@@ -25,6 +26,7 @@ export function mirrorPreferences(settings: Settings, profile: DeviceProfile, no
   ) {
     const language = resolveLanguage(settings.locale, profile.languageTags);
     void i18n.changeLanguage(language);
+    markPageLanguage(language);
     const tag = formattingTag(language, profile.languageTags);
     usePreferences.setState({
       profile,

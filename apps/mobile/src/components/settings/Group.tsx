@@ -10,13 +10,15 @@ import { Icon } from '../common/Icon';
 import { Touch } from '../common/Touch';
 import { Words } from '../common/Words';
 
-export function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
+export function Group({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <>
-      <Words type="label" tone="muted" level={2}>
-        {title}
-      </Words>
+      {title && (
+        <Words type="label" tone="muted" level={2}>
+          {title}
+        </Words>
+      )}
       <View style={styles.group}>
         {Children.map(
           children,

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, IconButton } from '../../components/common/Button';
-import { Dialog } from '../../components/common/Dialog';
+import { type Closable, Dialog } from '../../components/common/Dialog';
 import { Field } from '../../components/common/Field';
 import { ToggleRow } from '../../components/common/ToggleRow';
+import { Words } from '../../components/common/Words';
 import { Group } from '../../components/settings/Group';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
@@ -29,7 +30,10 @@ export function TriggersScreen(): ReactElement {
       onBack={() => navigation.goBack()}
       dock={<Button icon="plus" label={t('triggers.add')} onPress={() => setNaming({})} />}
     >
-      <Group title={t('triggers.hint')}>
+      <Words type="small" tone="muted">
+        {t('triggers.hint')}
+      </Words>
+      <Group>
         {triggers.map((trigger) => (
           <View key={trigger.id} style={styles.row}>
             {!trigger.builtIn && (
@@ -53,7 +57,7 @@ export function TriggersScreen(): ReactElement {
   );
 }
 
-function NameDialog({ trigger, onClose }: { trigger?: Trigger; onClose: () => void }): ReactElement {
+function NameDialog({ trigger, onClose }: Closable & { trigger?: Trigger }): ReactElement {
   const { t } = useTranslation();
   const { triggers } = useServices();
   const [typed, setTyped] = useState(trigger?.label ?? '');
