@@ -1,29 +1,36 @@
 /** The widget library serves its pictures to every app on the phone. This leaves them to the launcher alone. */
-const { AndroidConfig, withAndroidManifest, withMainApplication } = require('expo/config-plugins');
+const { readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { join } = require('node:path');
+
+const { AndroidConfig, withAndroidManifest, withFinalizedMod } = require('expo/config-plugins');
 
 const named = (name) => ({ $: { 'android:name': name } });
 
-const ANCHOR = '    loadReactNative(this)';
-// A grant lasts until the phone restarts, and every redraw runs in a process that has been through this.
-const GRANT = `    val homeScreens = android.content.Intent(android.content.Intent.ACTION_MAIN)
-      .addCategory(android.content.Intent.CATEGORY_HOME)
-    for (launcher in packageManager.queryIntentActivities(homeScreens, 0)) {
-      grantUriPermission(
-        launcher.activityInfo.packageName,
-        android.net.Uri.parse("content://$packageName.rnwidget.imageprovider"),
-        android.content.Intent.FLAG_GRANT_READ_URI_PERMISSION or android.content.Intent.FLAG_GRANT_PREFIX_URI_PERMISSION,
-      )
+const EMPTY_PROVIDER = /(extends RNWidgetProvider \{\n)(\})/;
+// A reboot or a launcher's update drops a grant, so each of the system's calls to a widget makes it again.
+const GRANT = `    @Override
+    public void onReceive(android.content.Context context, android.content.Intent intent) {
+        android.content.Intent home = new android.content.Intent(android.content.Intent.ACTION_MAIN)
+            .addCategory(android.content.Intent.CATEGORY_HOME);
+        for (android.content.pm.ResolveInfo launcher : context.getPackageManager().queryIntentActivities(home, 0)) {
+            context.grantUriPermission(
+                launcher.activityInfo.packageName,
+                android.net.Uri.parse("content://" + context.getPackageName() + ".rnwidget.imageprovider"),
+                android.content.Intent.FLAG_GRANT_READ_URI_PERMISSION | android.content.Intent.FLAG_GRANT_PREFIX_URI_PERMISSION);
+        }
+        super.onReceive(context, intent);
     }
 `;
 
-function grantToLaunchers(mainApplication) {
-  if (mainApplication.includes(GRANT)) return mainApplication;
-  if (!mainApplication.includes(ANCHOR)) {
-    throw new Error(
-      'MainApplication.kt has a new shape: update withPrivateWidgetImages, or widgets stay blank.',
-    );
+/** The library writes these classes afresh at each prebuild. */
+function grantToLaunchers(folder) {
+  for (const file of readdirSync(folder).map((name) => join(folder, name))) {
+    const source = readFileSync(file, 'utf8');
+    if (!EMPTY_PROVIDER.test(source)) {
+      throw new Error(`${file} has a new shape: update withPrivateWidgetImages, or widgets stay blank.`);
+    }
+    writeFileSync(file, source.replace(EMPTY_PROVIDER, `$1${GRANT}$2`));
   }
-  return mainApplication.replace(ANCHOR, () => GRANT + ANCHOR);
 }
 
 function closeProvider(androidManifest) {
@@ -47,14 +54,17 @@ function closeProvider(androidManifest) {
 }
 
 module.exports = (config) =>
-  withMainApplication(
+  withFinalizedMod(
     withAndroidManifest(config, (mod) => {
       closeProvider(mod.modResults);
       return mod;
     }),
-    (mod) => {
-      mod.modResults.contents = grantToLaunchers(mod.modResults.contents);
-      return mod;
-    },
+    [
+      'android',
+      (mod) => {
+        const sources = join(mod.modRequest.platformProjectRoot, 'app/src/main/java');
+        grantToLaunchers(join(sources, ...mod.android.package.split('.'), 'widget'));
+        return mod;
+      },
+    ],
   );
-module.exports.grantToLaunchers = grantToLaunchers;

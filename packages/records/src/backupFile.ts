@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { parseJsonAs } from './json';
 import { BACKUP_BYTES_LIMIT, fitsLimit, NOTE_LIMIT, TRIGGER_LABEL_LIMIT } from './limits';
-import { portableSettingsSchema, type Settings } from './settings';
+import { portableSettingsSchema } from './settings';
 import {
   ACHIEVEMENT_KEYS,
   BUILT_IN_TRIGGER_KEYS,
@@ -94,7 +94,7 @@ const fileSchema = z
 export type BackupContents = Omit<z.infer<typeof fileSchema>, 'schemaVersion'>;
 
 /** A deleted entry travels as a bare marker, so that a phone can tell it from one it has never seen. */
-export function writeBackupFile(contents: BackupContents & { settings: Settings }): string {
+export function writeBackupFile(contents: BackupContents): string {
   return JSON.stringify({
     schemaVersion: BACKUP_SCHEMA_VERSION,
     ...contents,

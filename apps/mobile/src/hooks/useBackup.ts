@@ -1,6 +1,7 @@
 /** The backup section's actions, and the question that one of them may leave open. */
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { Question } from '../services/backup/backups';
 import { showNotice } from '../store/ui';
@@ -29,9 +30,9 @@ export function useBackup(): BackupActions {
   const [question, setQuestion] = useState<Question | null>(null);
 
   function run(step: Step): void {
+    if (busy) return;
     // A browser's sign-in can stay unanswered for good, so it can always be tried again.
-    if (busy && busy !== 'signIn') return;
-    setBusy(step);
+    if (step !== 'signIn' || Platform.OS !== 'web') setBusy(step);
     setProblem(null);
     backups[step]()
       .then(

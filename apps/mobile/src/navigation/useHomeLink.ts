@@ -1,13 +1,12 @@
-/** Follows a widget's link, whether it started the app or found it open. */
+/** Follows a widget's link, where the app is already open. A start goes to Home by itself, or to a running delay. */
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 
 import { HOME_LINK } from '../constants/links';
 
 export function useHomeLink(openHome: () => void): void {
-  const follow = useEffectEvent((url: string | null) => url === HOME_LINK && openHome());
+  const follow = useEffectEvent((url: string) => url === HOME_LINK && openHome());
   useEffect(() => {
-    void Linking.getInitialURL().then((url) => follow(url));
     const subscription = Linking.addEventListener('url', ({ url }) => follow(url));
     return () => subscription.remove();
   }, []);

@@ -100,8 +100,8 @@ export async function openServices(edges: DeviceEdges): Promise<Services> {
     await catchUp();
   }
 
-  const account = createAccount({ edges: edges.backup, settings, changeSettings });
   const inTurn = createQueue();
+  const account = createAccount({ edges: edges.backup, settings, changeSettings, inTurn });
   const leftovers = { settingsFile, widgets, account };
 
   // What still cannot finish is tried again at the next launch.

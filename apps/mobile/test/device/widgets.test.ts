@@ -232,6 +232,23 @@ test('an edit, a restore and a wipe each redraw, and a backup holds waiting taps
   expect(device.entries()).toEqual([]);
 });
 
+test('a restore does not erase a tap that its question never counted', async () => {
+  const { app, device, tapAt } = await place({ entries: [time('09:00')] });
+  await app.backups.signIn();
+  await app.backups.backUp();
+  const question = await app.backups.restore();
+  await tapAt('10:03');
+  await expect(question.confirm()).rejects.toThrow('logChanged');
+  expect(sources(device)).toEqual(['quick', 'widget']);
+});
+
+test('a double tap logs one with the clock set back too', async () => {
+  const { tapAt, shelf } = await place({ entries: [time('09:59')] });
+  await tapAt('09:30');
+  await tapAt('09:30');
+  expect(shelf()).toHaveLength(1);
+});
+
 test('without the native module, as in Expo Go, there are no widgets', () => {
   expect(jest.requireActual('../../src/widgets/homeWidgets.android').homeWidgets).toBeNull();
 });

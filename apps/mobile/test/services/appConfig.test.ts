@@ -1,13 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { excludeDatabase } from '../../plugins/withDatabaseOutOfBackups';
-import { grantToLaunchers } from '../../plugins/withPrivateWidgetImages';
 
-const run = (command: string, args: string[], env = {}) =>
+const run = (command: string, args: string[], env = {}, cwd = join(__dirname, '../..')) =>
   execFileSync(command, args, {
-    cwd: join(__dirname, '../..'),
+    cwd,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     encoding: 'utf8',
   });
@@ -77,13 +76,42 @@ test("only a launcher can read the widgets' pictures", () => {
   expect(library).toContain(provider['android:name'].replace('com.reactnativeandroidwidget', ''));
   expect(library).toContain(provider['android:authorities']);
   expect(JSON.stringify(manifest.queries)).toContain('android.intent.category.HOME');
+});
 
-  const changed = grantToLaunchers(template('android/app/src/main/java/com/helloworld/MainApplication.kt'));
-  expect(changed).toMatch(
-    /super\.onCreate.*grantUriPermission.*\$packageName\.rnwidget\.imageprovider.*loadReactNative\(/s,
-  );
-  expect(grantToLaunchers(changed)).toBe(changed);
-  expect(() => grantToLaunchers('class MainApplication')).toThrow(/widgets stay blank/);
+test('the generated Android project grants those pictures to launchers, also when generated twice', () => {
+  // Inside the workspace, so that the copy finds the same packages.
+  const project = mkdtempSync(join(__dirname, '../../dist-prebuild-'));
+  for (const name of ['package.json', 'app.config.js', 'plugins', 'assets'])
+    cpSync(join(__dirname, '../..', name), join(project, name), { recursive: true });
+  try {
+    for (let round = 0; round < 2; round += 1)
+      run(
+        process.execPath,
+        [
+          require.resolve('expo/bin/cli'),
+          'prebuild',
+          '--platform',
+          'android',
+          '--no-install',
+          '--template',
+          require.resolve('expo/template.tgz'),
+        ],
+        { EXPO_NO_GIT_STATUS: '1' },
+        project,
+      );
+    for (const name of ['IntervalSmall', 'IntervalMedium']) {
+      const java = readFileSync(
+        join(project, `android/app/src/main/java/app/interval/tracker/widget/${name}.java`),
+        'utf8',
+      );
+      expect(java.match(/grantUriPermission|super\.onReceive/g)).toEqual([
+        'grantUriPermission',
+        'super.onReceive',
+      ]);
+    }
+  } finally {
+    rmSync(project, { recursive: true });
+  }
 });
 
 test("iOS gets Google's return scheme, and neither phone gets Firebase's set-up", () => {

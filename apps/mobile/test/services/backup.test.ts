@@ -4,6 +4,7 @@ import fc from 'fast-check';
 
 import { cloudWith, COFFEE, morning, NOON, recordsOf, signedIn } from '../support/backup';
 import { allAlerts } from '../support/rescue';
+import { createTestDevice } from '../support/testDevice';
 
 const restore = async (app) => (await app.backups.restore()).confirm();
 
@@ -85,6 +86,24 @@ describe('Back up now', () => {
   test('asks a fuller phone too, when the cloud holds one entry that it never had', async () => {
     const { app } = await signedIn(50, { cloud: await cloudWith(1) });
     expect(await app.backups.backUp()).toMatchObject({ kind: 'replaceUnseen' });
+  });
+
+  test.each(
+    Object.entries({
+      'a note': (app, [{ id, smokedAt }]) =>
+        app.history.save(id, { smokedAt, triggerIds: [], note: 'Later' }),
+      'a delay': (app) => app.delays.start(2),
+      'a trigger': (app) => app.triggers.name(null, 'Driving'),
+      'a day without a cigarette': (app) => app.pacing.answerEmptyDays(['2027-02-08'], 'didnt_smoke'),
+    }),
+  )('asks when another phone has since added only %s', async (_, add) => {
+    const first = await signedIn(3);
+    await first.app.backups.backUp();
+    const second = await signedIn(0, { cloud: first.cloud });
+    await restore(second.app);
+    await add(first.app, first.device.entries());
+    expect(await first.app.backups.backUp()).toBeNull();
+    expect(await second.app.backups.backUp()).toMatchObject({ kind: 'replaceUnseen' });
   });
 
   test('does not ask about entries deleted on this phone', async () => {
@@ -189,6 +208,18 @@ test('a build with no server says so, and a cancelled sign-in changes nothing', 
   await expect(signedIn(0, { backup: { connect: null } })).rejects.toThrow('backupNotSetUp');
   const { app, cloud } = await signedIn(0, { backup: { askGoogle: async () => null } });
   expect([app.settings().backupSignedIn, cloud.calls]).toEqual([false, []]);
+});
+
+test('a sign-in that comes back after Delete all data leaves nothing', async () => {
+  let answer;
+  const askGoogle = () => new Promise((resolve) => (answer = resolve));
+  const device = createTestDevice({ backup: { askGoogle } });
+  const app = await device.launch();
+  const signingIn = app.backups.signIn();
+  await app.deleteAllData();
+  answer({ idToken: 'id', serverAuthCode: 'code' });
+  await signingIn;
+  expect([app.settings().backupAccountLabel, [...device.slots]]).toEqual([null, []]);
 });
 
 test('a token that outlived an earlier install is removed at the first launch', async () => {

@@ -25,7 +25,7 @@ export function BackupSection(): ReactElement {
       testID={`backup-${step}`}
       label={t(`backup.${step}`)}
       value={value ?? undefined}
-      busy={busy === step && step !== 'signIn'}
+      busy={busy === step}
       problem={problemAt(step)}
       onPress={() => run(step)}
     />

@@ -2,6 +2,7 @@
 import { type BackupClient, BackupFailure } from '@interval/backup-client';
 import type { Settings } from '@interval/records';
 
+import type { Queue } from '../queue';
 import { Refusal } from '../refusal';
 import type { BackupEdges } from './backupEdges';
 
@@ -19,9 +20,10 @@ interface AccountParts {
   edges: BackupEdges;
   settings: () => Settings;
   changeSettings: (change: Partial<Settings>) => Promise<void>;
+  inTurn: Queue;
 }
 
-export function createAccount({ edges, settings, changeSettings }: AccountParts): Account {
+export function createAccount({ edges, settings, changeSettings, inTurn }: AccountParts): Account {
   async function signOut(): Promise<void> {
     await changeSettings({ backupSignedIn: false, backupAccountLabel: null, lastBackupAt: null });
     await edges.token.remove();
@@ -41,13 +43,17 @@ export function createAccount({ edges, settings, changeSettings }: AccountParts)
     call,
     signIn: () =>
       call(async (client) => {
+        const { onboardedAt } = settings();
         const proof = await edges.askGoogle().catch((error: unknown) => {
           throw error instanceof Refusal ? error : new Refusal('signInRefused');
         });
-        if (!proof) return;
-        const { token, label, savedAt } = await client.signIn(proof);
-        await edges.token.write(token);
-        await changeSettings({ backupSignedIn: true, backupAccountLabel: label, lastBackupAt: savedAt });
+        await inTurn(async () => {
+          // Delete all data may have run while Google's window was open.
+          if (!proof || settings().onboardedAt !== onboardedAt) return;
+          const { token, label, savedAt } = await client.signIn(proof);
+          await edges.token.write(token);
+          await changeSettings({ backupSignedIn: true, backupAccountLabel: label, lastBackupAt: savedAt });
+        });
       }),
     signOut,
     async tidy() {

@@ -5,17 +5,18 @@ import {
   type BackupFileProblem,
   readBackupFile,
   type Settings,
-  type SmokeEntry,
+  writeBackupFile,
 } from '@interval/records';
 
 import { countEntries } from '../database/repositories/entries';
-import type { Ledger } from '../ledger/ledger';
+import type { Ledger, Writing } from '../ledger/ledger';
 import type { Queue } from '../queue';
 import { Refusal } from '../refusal';
 import type { SettingsFile } from '../settings/settingsFile';
 import type { Account } from './account';
 import type { BackupEdges } from './backupEdges';
-import { exportContents, finishRestore, replaceContents } from './contents';
+import { finishRestore, readContents, replaceContents } from './contents';
+import { holdsUnseen } from './unseen';
 
 export interface Question {
   kind: 'replaceUnseen' | 'replaceDamaged' | 'restore';
@@ -48,7 +49,7 @@ interface BackupParts {
 
 type Download = Omit<CloudFile, 'text'> & { contents: BackupContents | BackupFileProblem };
 
-const kept = (entries: readonly SmokeEntry[]): SmokeEntry[] => entries.filter(({ deleted }) => !deleted);
+const entryCount = ({ entries }: BackupContents): number => entries.filter(({ deleted }) => !deleted).length;
 
 export function createBackups(parts: BackupParts): Backups {
   const { edges, account, ledger, settingsFile, changeSettings, catchUp, inTurn } = parts;
@@ -73,30 +74,29 @@ export function createBackups(parts: BackupParts): Backups {
     return { ...about, contents: readBackupFile(await throughFile(text)) };
   }
 
-  async function upload(text: string, revision: string | null): Promise<void> {
-    const file = await throughFile(text);
+  async function upload(contents: BackupContents, revision: string | null): Promise<void> {
+    const file = await throughFile(writeBackupFile(contents));
     await changeSettings({ lastBackupAt: await account.call((client) => client.upload(file, revision)) });
   }
 
   async function backUp(): Promise<Question | null> {
     const cloud = await download();
     if (cloud?.contents === 'backupNewer') throw new Refusal('newerSchema');
-    const { text, entries } = await ledger.read(exportContents);
-    if (!cloud) return upload(text, null).then(() => null);
+    const phone = await ledger.read(readContents);
+    if (!cloud) return upload(phone, null).then(() => null);
 
     const { contents, revision, savedAt } = cloud;
-    const inCloud = typeof contents === 'string' ? null : kept(contents.entries);
-    const seen = new Set(entries.map(({ id }) => id));
-    if (inCloud?.every(({ id }) => seen.has(id))) return upload(text, revision).then(() => null);
+    const inCloud = typeof contents === 'string' ? null : contents;
+    if (inCloud && !holdsUnseen(inCloud, phone)) return upload(phone, revision).then(() => null);
     return {
       kind: inCloud ? 'replaceUnseen' : 'replaceDamaged',
       savedAt,
-      cloudEntries: inCloud?.length ?? null,
-      phoneEntries: kept(entries).length,
+      cloudEntries: inCloud && entryCount(inCloud),
+      phoneEntries: entryCount(phone),
       confirm: () =>
         inTurn(async () => {
           await catchUp();
-          await upload((await ledger.read(exportContents)).text, revision);
+          await upload(await ledger.read(readContents), revision);
         }),
     };
   }
@@ -106,18 +106,21 @@ export function createBackups(parts: BackupParts): Backups {
     if (!cloud) throw new Refusal('noBackup');
     const { contents, savedAt } = cloud;
     if (typeof contents === 'string') throw new Refusal(contents);
+    const phoneEntries = await ledger.read(({ sql }) => countEntries(sql));
+    const replace = async (writing: Writing): Promise<void> => {
+      // A widget can log while the question is open.
+      if ((await countEntries(writing.sql)) !== phoneEntries) throw new Refusal('logChanged');
+      await replaceContents(writing, contents);
+    };
     return {
       kind: 'restore',
       savedAt,
-      cloudEntries: kept(contents.entries).length,
-      phoneEntries: await ledger.read(({ sql }) => countEntries(sql)),
+      cloudEntries: entryCount(contents),
+      phoneEntries,
       confirm: () =>
         inTurn(async () => {
           // Queued together, so that no write meets the new rows under the old settings.
-          const steps = [
-            ledger.write((writing) => replaceContents(writing, contents)),
-            finishRestore(ledger, settingsFile),
-          ];
+          const steps = [ledger.write(replace), finishRestore(ledger, settingsFile)];
           await Promise.all(steps).finally(catchUp);
         }),
     };

@@ -1,5 +1,5 @@
 /** The whole database, out to a backup and back. */
-import { type BackupContents, type SmokeEntry, writeBackupFile } from '@interval/records';
+import type { BackupContents } from '@interval/records';
 import { settleDelay } from '@interval/rules';
 
 import { emptyDatabase } from '../database/emptyDatabase';
@@ -12,20 +12,15 @@ import { allTriggers, triggerTable } from '../database/repositories/triggers';
 import type { Ledger, Reading, Writing } from '../ledger/ledger';
 import type { SettingsFile } from '../settings/settingsFile';
 
-export async function exportContents({
-  sql,
-  settings,
-}: Reading): Promise<{ text: string; entries: SmokeEntry[] }> {
-  const entries = await entryTable.select(sql, 'ORDER BY rowid');
-  const text = writeBackupFile({
-    entries,
+export async function readContents({ sql, settings }: Reading): Promise<BackupContents> {
+  return {
+    entries: await entryTable.select(sql, 'ORDER BY rowid'),
     triggers: await allTriggers(sql),
     sessions: await allSessions(sql),
     achievements: await achievementTable.select(sql, 'ORDER BY key'),
     dayAnswers: await dayAnswerTable.select(sql, 'ORDER BY day'),
     settings,
-  });
-  return { text, entries };
+  };
 }
 
 /** Settings live outside SQLite, so they commit with the rows as a mark, and `finishRestore` stores them. */

@@ -27,7 +27,6 @@ export interface WidgetState {
   snapshot: WidgetSnapshot | null;
   /** The times of taps that the snapshot does not include. */
   tapTimes: number[];
-  lastSmokedAt: number | null;
 }
 
 export async function readWidgetState({ storage }: WidgetEdges): Promise<WidgetState> {
@@ -36,18 +35,18 @@ export async function readWidgetState({ storage }: WidgetEdges): Promise<WidgetS
   const snapshot = await readSnapshot(storage);
   const { onboardedAt, locale } = (await openSettingsFile(storage)).current();
   const tapTimes = taps.filter(({ id }) => !snapshot?.countedTaps.includes(id)).map(({ at }) => at);
-  const last = Math.max(snapshot?.lastSmokedAt ?? -Infinity, ...tapTimes);
   return {
     onboarded: onboardedAt !== null,
     locale,
     snapshot,
     tapTimes,
-    lastSmokedAt: Number.isFinite(last) ? last : null,
   };
 }
 
 export async function readWidgetFace(edges: WidgetEdges, tapWasLost = false): Promise<WidgetFace> {
-  const { onboarded, locale, snapshot, tapTimes, lastSmokedAt: last } = await readWidgetState(edges);
+  const { onboarded, locale, snapshot, tapTimes } = await readWidgetState(edges);
+  const latest = Math.max(snapshot?.lastSmokedAt ?? -Infinity, ...tapTimes);
+  const last = Number.isFinite(latest) ? latest : null;
   const now = edges.now();
   const { languageTags, uses24HourClock, weekStartsOn } = edges.readProfile();
   const t = translatorFor(locale, languageTags);

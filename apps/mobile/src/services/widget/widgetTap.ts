@@ -5,8 +5,9 @@ import { readWidgetState, type WidgetEdges } from './widgetFace';
 import { addTap } from './widgetShelf';
 
 export async function recordWidgetTap(edges: WidgetEdges, at: number): Promise<void> {
-  const { onboarded, snapshot, lastSmokedAt } = await readWidgetState(edges);
-  if (!onboarded || (lastSmokedAt !== null && Math.abs(at - lastSmokedAt) <= DOUBLE_TAP)) return;
+  const { onboarded, snapshot, tapTimes } = await readWidgetState(edges);
+  const logged = [snapshot?.lastSmokedAt ?? -Infinity, ...tapTimes];
+  if (!onboarded || logged.some((time) => Math.abs(at - time) <= DOUBLE_TAP)) return;
   await addTap(edges.storage, { id: edges.newId(), at });
 
   // The tap answers this delay, so its alert has nothing left to ask.
