@@ -9,6 +9,7 @@ const run = (command: string, args: string[], env = {}, cwd = join(__dirname, '.
     cwd,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
     encoding: 'utf8',
+    stdio: 'pipe',
   });
 
 const template = (path: string) =>
