@@ -1,27 +1,29 @@
 /** The log in pages, and deleting with Undo. */
 import type { SmokeEntry } from '@interval/records';
-import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { PAGE_SIZE } from '../services/history/history';
 import { showNotice } from '../store/ui';
 import { type Action, useAction } from './useAction';
+import { useReadInFront } from './useScreenQuery';
 import { useServices } from './useServices';
 
 export type { EntryDraft } from '../services/history/history';
+
+const HISTORY_KEY = ['history'];
 
 const flatten = ({ pages }: { pages: SmokeEntry[][] }): SmokeEntry[] => pages.flat();
 
 export function useHistory(): UseInfiniteQueryResult<SmokeEntry[]> {
   const { history } = useServices();
   return useInfiniteQuery({
-    queryKey: ['history'],
+    queryKey: HISTORY_KEY,
     queryFn: ({ pageParam }) => history.page(pageParam),
     initialPageParam: null as SmokeEntry | null,
     getNextPageParam: (page: SmokeEntry[]) => page[PAGE_SIZE - 1],
     select: flatten,
-    subscribed: useIsFocused(),
+    enabled: useReadInFront(HISTORY_KEY),
   });
 }
 

@@ -1,10 +1,18 @@
 /** The colours for the system's light or dark mode, and style sheets made from them. */
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 import { type Palette, PALETTES } from '../constants/theme';
 
+const systemPalette = (): Palette =>
+  Appearance.getColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+
+// Nearly every component asks, so they share one listener on the system.
+const useSystemPalette = create(systemPalette);
+Appearance.addChangeListener(() => useSystemPalette.setState(systemPalette(), true));
+
 export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  return useSystemPalette();
 }
 
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -1,6 +1,6 @@
 /** The five tabs. The library's own bar clips longer languages and large text. */
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,35 +20,49 @@ const TABS = {
 } as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { name, icon } = TABS[route.name as keyof TabRoutes];
-          const selected = index === state.index;
-          const tone = selected ? 'accent' : 'muted';
-          return (
-            <Touch
-              key={name}
-              role="tab"
-              testID={`tab-${name}`}
-              aria-selected={selected}
-              onPress={() => navigation.navigate(route.name)}
-              style={styles.tab}
-            >
-              <Icon name={icon} tone={tone} size={22} />
-              <Words type="caption" tone={tone} maxScale={1}>
-                {t(`tabs.${name}`)}
-              </Words>
-            </Touch>
-          );
-        })}
+        {state.routes.map(({ name }, index) => (
+          <Tab
+            key={name}
+            route={name as keyof TabRoutes}
+            selected={index === state.index}
+            navigate={navigation.navigate}
+          />
+        ))}
       </View>
     </View>
   );
 }
+
+interface TabProps {
+  route: keyof TabRoutes;
+  selected: boolean;
+  navigate: (route: string) => void;
+}
+
+const Tab = memo(function Tab({ route, selected, navigate }: TabProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { name, icon } = TABS[route];
+  const tone = selected ? 'accent' : 'muted';
+  return (
+    <Touch
+      role="tab"
+      testID={`tab-${name}`}
+      aria-selected={selected}
+      onPress={() => navigate(route)}
+      style={styles.tab}
+    >
+      <Icon name={icon} tone={tone} size={22} />
+      <Words type="caption" tone={tone} maxScale={1}>
+        {t(`tabs.${name}`)}
+      </Words>
+    </Touch>
+  );
+});
 
 const useStyles = themedStyles((palette) => ({
   bar: {

@@ -1,6 +1,6 @@
 /** Decorative pictures: an outline icon or an emoji. The words beside them carry the meaning. */
 import Feather from '@expo/vector-icons/Feather';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import { Text } from 'react-native';
 
 import type { Tone } from '../../constants/theme';
@@ -14,9 +14,9 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, tone = 'muted', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, tone = 'muted', size = 20 }: IconProps): ReactElement {
   return <Feather aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+});
 
 export function Emoji({ symbol, size = 24 }: { symbol: string; size?: number }): ReactElement {
   return (

@@ -1,9 +1,9 @@
 /** All text in the app: one of the theme's type styles, following the system's text size. */
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type Tone, TYPE, type TypeStyle } from '../../constants/theme';
-import { usePalette } from '../../hooks/usePalette';
+import { themedStyles } from '../../hooks/usePalette';
 import { SCALES_TEXT_ITSELF, useTextScale } from '../../hooks/useTextScale';
 
 interface WordsProps extends TextProps {
@@ -27,7 +27,7 @@ export function Words({
   style,
   ...text
 }: WordsProps): ReactElement {
-  const palette = usePalette();
+  const tones = useTones();
   const spec = TYPE[type];
   const cap = maxScale ?? spec.maxScale;
   const scale = Math.min(useTextScale(), cap);
@@ -38,16 +38,37 @@ export function Words({
       {...(level && { role: 'heading', 'aria-level': level })}
       {...text}
       style={[
-        {
-          color: palette[tone],
-          fontFamily: spec.font,
-          fontSize,
-          lineHeight: Math.round(fontSize * spec.leading),
-        },
-        (type === 'timer' || type === 'figure') && { fontVariant: ['tabular-nums'] },
-        centred && { textAlign: 'center' },
+        types[type],
+        tones[tone],
+        fontSize !== spec.size && sized(type, fontSize),
+        centred && styles.centred,
         style,
       ]}
     />
   );
 }
+
+function sized(type: TypeStyle, fontSize: number): TextStyle {
+  return { fontSize, lineHeight: Math.round(fontSize * TYPE[type].leading) };
+}
+
+function styleForEach<Name extends string, Value>(
+  values: Record<Name, Value>,
+  styleOf: (value: Value, name: Name) => TextStyle,
+): Record<Name, TextStyle> {
+  const names = Object.keys(values) as Name[];
+  return Object.fromEntries(names.map((name) => [name, styleOf(values[name], name)])) as Record<
+    Name,
+    TextStyle
+  >;
+}
+
+const types = StyleSheet.create(
+  styleForEach(TYPE, ({ font, size }, type) => ({
+    fontFamily: font,
+    ...sized(type, size),
+    ...((type === 'timer' || type === 'figure') && { fontVariant: ['tabular-nums'] }),
+  })),
+);
+const useTones = themedStyles((palette) => styleForEach(palette, (color) => ({ color })));
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -1,7 +1,7 @@
 /** One period's figures, charts and trigger shares. */
 import type { Trigger } from '@interval/records';
 import type { Bucket } from '@interval/rules';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -20,7 +20,7 @@ import { Words } from '../common/Words';
 
 const TICK_STYLES = { week: 'weekdayOnly', month: 'short', year: 'monthOnly' } as const;
 
-export function Patterns({
+export const Patterns = memo(function Patterns({
   report,
   triggers,
 }: {
@@ -92,7 +92,7 @@ export function Patterns({
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   share: { gap: SPACE.xs },

@@ -1,6 +1,6 @@
 /** The usual gap over recent weeks. */
 import type { WeekFigures } from '@interval/rules';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '../../hooks/useSettings';
@@ -8,7 +8,7 @@ import { GapLine } from '../charts/GapLine';
 import { Card } from '../common/Card';
 import { Words } from '../common/Words';
 
-export function TrendCard({ weeks }: { weeks: readonly WeekFigures[] }): ReactElement {
+export const TrendCard = memo(function TrendCard({ weeks }: { weeks: readonly WeekFigures[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const title = t('progress.trendTitle');
@@ -31,4 +31,4 @@ export function TrendCard({ weeks }: { weeks: readonly WeekFigures[] }): ReactEl
       )}
     </Card>
   );
-}
+});

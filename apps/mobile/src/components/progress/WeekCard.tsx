@@ -1,6 +1,6 @@
 /** This week beside last week, with one honest line about the difference. */
 import type { WeekFigures, WeeklyView } from '@interval/rules';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,7 @@ function whyNoComparison(
   return lastWeek.daysLogged > 3 ? 'earlyInWeek' : 'tooEarly';
 }
 
-export function WeekCard({ thisWeek, lastWeek, change }: WeeklyView): ReactElement {
+export const WeekCard = memo(function WeekCard({ thisWeek, lastWeek, change }: WeeklyView): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const labelsOnTop = useTextScale() > 1.3;
@@ -94,7 +94,7 @@ export function WeekCard({ thisWeek, lastWeek, change }: WeeklyView): ReactEleme
       <UsualGapLine figures={{ averageHasLongBreak: weeks.some((week) => week.averageHasLongBreak) }} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },

@@ -1,7 +1,8 @@
 /** The log, newest first and grouped by day. */
+import type { SmokeEntry } from '@interval/records';
 import { dayStart } from '@interval/rules';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -11,6 +12,7 @@ import { Pending } from '../../components/common/Pending';
 import { Words } from '../../components/common/Words';
 import { EntryRow } from '../../components/history/EntryRow';
 import { SPACE } from '../../constants/theme';
+import { useClock } from '../../hooks/useClock';
 import { useDeleteEntry, useHistory } from '../../hooks/useHistory';
 import { useFormat } from '../../hooks/useSettings';
 import { useTriggers } from '../../hooks/useTriggers';
@@ -21,9 +23,9 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const triggers = useTriggers();
   const query = useHistory();
-  const remove = useDeleteEntry();
+  // At midnight the headings change, though no entry has.
+  useClock(dayStart);
   const entries = query.isError ? undefined : query.data;
   const add = (
     <Button
@@ -46,30 +48,41 @@ export function HistoryScreen(): ReactElement {
         }
         renderItem={({ item: entry, index }) => {
           const newer = entries?.[index - 1];
-          return (
-            <>
-              {(!newer || dayStart(newer.smokedAt) > entry.smokedAt) && (
-                <Words type="label" tone="muted" level={2} style={styles.day}>
-                  {format.day(entry.smokedAt)}
-                </Words>
-              )}
-              <EntryRow
-                time={format.clock(entry.smokedAt)}
-                triggers={triggers
-                  .filter(({ id }) => entry.triggerIds.includes(id))
-                  .map((each) => triggerName(each, t))
-                  .join(', ')}
-                note={entry.note}
-                onOpen={() => navigation.navigate('EntryEdit', { entry })}
-                onDelete={() => remove(entry.id)}
-              />
-            </>
-          );
+          const startsDay = !newer || dayStart(newer.smokedAt) > entry.smokedAt;
+          return <Item entry={entry} day={startsDay ? format.day(entry.smokedAt) : null} />;
         }}
       />
     </Screen>
   );
 }
+
+/** The list renders its items again whenever it scrolls or grows, and a row that swipes is costly. */
+const Item = memo(function Item({ entry, day }: { entry: SmokeEntry; day: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const triggers = useTriggers();
+  const remove = useDeleteEntry();
+  return (
+    <>
+      {day && (
+        <Words type="label" tone="muted" level={2} style={styles.day}>
+          {day}
+        </Words>
+      )}
+      <EntryRow
+        time={format.clock(entry.smokedAt)}
+        triggers={triggers
+          .filter(({ id }) => entry.triggerIds.includes(id))
+          .map((each) => triggerName(each, t))
+          .join(', ')}
+        note={entry.note}
+        onOpen={() => navigation.navigate('EntryEdit', { entry })}
+        onDelete={() => remove(entry.id)}
+      />
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },

@@ -1,5 +1,5 @@
 /** How things are going, told truly: the week, small wins, the baseline, achievements and milestones. */
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '../../components/common/Card';
@@ -21,6 +21,8 @@ export function ProgressScreen(): ReactElement {
   const query = useProgressReport();
   const [editingBaseline, setEditingBaseline] = useState(false);
   const report = query.isError ? undefined : query.data;
+  // What lies below the first screenful follows in a render of its own.
+  const showRest = useDeferredValue(report !== undefined, false);
   const wins = (
     <>
       <SectionTitle>{t('wins.title')}</SectionTitle>
@@ -40,11 +42,15 @@ export function ProgressScreen(): ReactElement {
             known={report.known}
             onSetBaseline={() => setEditingBaseline(true)}
           />
-          {!report.recordGap && wins}
-          <SectionTitle>{t('badges.title')}</SectionTitle>
-          <BadgeGrid achievements={report.achievements} hasBaseline={Boolean(baselinePerDay)} />
-          <SectionTitle>{t('milestones.title')}</SectionTitle>
-          <MilestoneList timeline={report.timeline} recordGap={report.recordGap} />
+          {showRest && (
+            <>
+              {!report.recordGap && wins}
+              <SectionTitle>{t('badges.title')}</SectionTitle>
+              <BadgeGrid achievements={report.achievements} hasBaseline={Boolean(baselinePerDay)} />
+              <SectionTitle>{t('milestones.title')}</SectionTitle>
+              <MilestoneList timeline={report.timeline} recordGap={report.recordGap} />
+            </>
+          )}
         </>
       ) : (
         <Pending query={query} />

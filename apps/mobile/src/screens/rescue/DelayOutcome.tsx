@@ -25,8 +25,6 @@ interface DelayOutcomeProps extends LiveDelay {
 export function DelayOutcome({ session, phase, onLeave, onWaitMore }: DelayOutcomeProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const home = useHomeReport().data;
-  const totalMs = useRescueRecord().data?.waitedMs ?? 0;
 
   let ending = { emoji: '🕰️', title: t('rescue.unanswered'), body: t('rescue.unansweredBody') };
   if (phase === 'held') {
@@ -52,11 +50,7 @@ export function DelayOutcome({ session, phase, onLeave, onWaitMore }: DelayOutco
         <>
           {/* This takes the answers' place, so the second half of a double tap lands on nothing. */}
           <View style={styles.total}>
-            {wholeMinutes(totalMs) > 0 && (
-              <Words type="small" tone="muted" centred>
-                {t('rescue.total', { time: format.exactSpan(totalMs) })}
-              </Words>
-            )}
+            <TotalWaited />
           </View>
           <ButtonRow>
             {phase === 'held' && <Button look="tinted" label={t('rescue.waitMore')} onPress={onWaitMore} />}
@@ -73,13 +67,31 @@ export function DelayOutcome({ session, phase, onLeave, onWaitMore }: DelayOutco
         <Words tone="muted" centred>
           {ending.body}
         </Words>
-        {phase === 'held' && home && home.lastSmokedAt !== null && (
-          <Card style={styles.timer}>
-            <IntervalTimer testID="rescue-interval" since={home.lastSmokedAt} currentGap={home.currentGap} />
-          </Card>
-        )}
+        {phase === 'held' && <GapSoFar />}
       </View>
     </Screen>
+  );
+}
+
+function TotalWaited(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const totalMs = useRescueRecord().data?.waitedMs ?? 0;
+  if (wholeMinutes(totalMs) === 0) return null;
+  return (
+    <Words type="small" tone="muted" centred>
+      {t('rescue.total', { time: format.exactSpan(totalMs) })}
+    </Words>
+  );
+}
+
+function GapSoFar(): ReactElement | null {
+  const home = useHomeReport().data;
+  if (!home || home.lastSmokedAt === null) return null;
+  return (
+    <Card style={styles.timer}>
+      <IntervalTimer testID="rescue-interval" since={home.lastSmokedAt} currentGap={home.currentGap} />
+    </Card>
   );
 }
 

@@ -24,7 +24,6 @@ export function OpenDelay({ session, phase, onLeave }: LiveDelay & { onLeave: ()
   const { breathingOn } = useSettings();
   const changeSettings = useChangeSettings();
   const { answer, addTime } = useDelayActions();
-  const alert = useAlertState();
   const clockMoved = useClock((now) => clockMovedBack(session, now));
   const { width, height } = useWindowDimensions();
   const ringSize = Math.max(180, Math.min(300, width - 96, (height * 0.38) / Math.max(1, useTextScale())));
@@ -64,11 +63,16 @@ export function OpenDelay({ session, phase, onLeave }: LiveDelay & { onLeave: ()
             on={breathingOn}
             onChange={(on) => changeSettings({ breathingOn: on })}
           />
-          <AlertNote {...alert} />
+          <CurrentAlertNote />
         </View>
       )}
     </Screen>
   );
+}
+
+/** The status arrives just after the first render, and should cost only this line another. */
+function CurrentAlertNote(): ReactElement {
+  return <AlertNote {...useAlertState()} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,12 @@
 /** A page that also hosts the trigger sheet and notices while it is in front. */
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { NoticeBar } from '../../components/common/NoticeBar';
 import { Page, type PageProps } from '../../components/common/Page';
 import { TriggerSheet } from '../../components/logging/TriggerSheet';
 import { useReceiptActions } from '../../hooks/useQuickLog';
+import { useFiguresShown } from '../../hooks/useReports';
 import { useTriggers } from '../../hooks/useTriggers';
 import { closeNotice, showReceipt, useUi } from '../../store/ui';
 
@@ -24,15 +25,21 @@ function Overlays(): ReactElement | null {
   if (notice) return <NoticeBar key={notice.serial} {...notice} onClose={closeNotice} />;
   return (
     receipt && (
-      <TriggerSheet
-        key={receipt.entry.id}
-        receipt={receipt}
-        triggers={triggers}
-        confirmed={receipt.session?.id === watchedDelayId}
-        onToggle={(triggerId) => toggleTag(receipt.entry.id, triggerId)}
-        onUndo={() => undo(receipt)}
-        onClose={() => showReceipt(null)}
-      />
+      <AfterFigures key={receipt.entry.id}>
+        <TriggerSheet
+          receipt={receipt}
+          triggers={triggers}
+          confirmed={receipt.session?.id === watchedDelayId}
+          onToggle={(triggerId) => toggleTag(receipt.entry.id, triggerId)}
+          onUndo={() => undo(receipt)}
+          onClose={() => showReceipt(null)}
+        />
+      </AfterFigures>
     )
   );
+}
+
+/** The sheet is slow to mount, and would hold up the new count and timer behind it. */
+function AfterFigures({ children }: { children: ReactNode }): ReactNode {
+  return useFiguresShown() && children;
 }

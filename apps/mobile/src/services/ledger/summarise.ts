@@ -17,9 +17,16 @@ import {
   bestTable,
   currentBest,
   dropSummariesSince,
+  keepRescueTally,
   saveKnownDays,
 } from '../database/repositories/summaries';
-import { firstAnsweredDay, type LogExtent, readExtent, readSlice } from '../database/repositories/timeline';
+import {
+  firstAnsweredDay,
+  type LogExtent,
+  type LogWindow,
+  readExtent,
+  readSlice,
+} from '../database/repositories/timeline';
 import type { Sql } from '../database/sql';
 import type { Reading } from './ledger';
 
@@ -29,13 +36,29 @@ async function firstOnRecord(sql: Sql, extent: LogExtent | null): Promise<number
   return Math.min(extent?.firstSmokedAt ?? Infinity, answered ? dayStartOf(answered) : Infinity);
 }
 
+/** Replaces the known days and personal bests from `since` on. */
+async function rewriteSince(sql: Sql, since: number, { slice, days }: LogWindow): Promise<void> {
+  await dropSummariesSince(sql, since);
+  await saveKnownDays(
+    sql,
+    days.filter((day) => day.start >= since),
+  );
+  const gaps = gapsOf(slice).filter((gap) => gap.to >= since);
+  await bestTable.save(sql, personalBests(gaps, slice.answers, await currentBest(sql)));
+}
+
 export async function summarise({ sql, now, settings, profile }: Reading, touched: number): Promise<void> {
   const { baselinePerDay } = settings;
   const basis = [profile.zone, profile.weekStartsOn, baselinePerDay].join();
   const today = dayStart(now);
-  const mark = await readMark(sql, 'summarised');
+  const [mark, extent, hasHeld, achievements] = await Promise.all([
+    readMark(sql, 'summarised'),
+    readExtent(sql),
+    hasHeldSession(sql),
+    achievementTable.select(sql),
+  ]);
   const afresh = mark?.basis !== basis;
-  const extent = await readExtent(sql);
+  const upToDate = !afresh && mark.through === today;
   const changedFrom = afresh ? await firstOnRecord(sql, extent) : Math.min(mark.through, touched);
   const since = dayStart(Math.min(changedFrom, now));
 
@@ -43,8 +66,6 @@ export async function summarise({ sql, now, settings, profile }: Reading, touche
     await sql.exec(
       'DELETE FROM known_days; DELETE FROM personal_bests; DELETE FROM achievements WHERE unlockedAt IS NULL;',
     );
-  } else {
-    await dropSummariesSince(sql, since);
   }
 
   // The week before is needed too, for the weekly badge and a run of days.
@@ -52,22 +73,16 @@ export async function summarise({ sql, now, settings, profile }: Reading, touche
   // With the clock set back, the log runs on past today.
   const slice = await readSlice(sql, { start, end: Math.max(now, extent?.lastSmokedAt ?? now) + 1 });
   const days = groupDays(slice, { start, end: dayStart(now, 1) }, now);
+  if (!upToDate || touched !== Infinity) await rewriteSince(sql, since, { slice, days });
+
+  const stored = achievements.filter(({ unlockedAt }) => !afresh || unlockedAt !== null);
   const gaps = gapsOf(slice);
-
-  await saveKnownDays(
-    sql,
-    days.filter((day) => day.start >= since),
-  );
-  const newGaps = gaps.filter((gap) => gap.to >= since);
-  await bestTable.save(sql, personalBests(newGaps, slice.answers, await currentBest(sql)));
-
-  const stored = await achievementTable.select(sql);
   const open = openGap(slice, now);
   const facts = {
     days,
     gaps: open ? [...gaps, open] : gaps,
     hasEntry: extent !== null,
-    hasHeld: await hasHeldSession(sql),
+    hasHeld,
     baselinePerDay,
   };
   await achievementTable.save(
@@ -75,5 +90,7 @@ export async function summarise({ sql, now, settings, profile }: Reading, touche
     evaluateAchievements(stored, facts, now).filter((each) => !stored.includes(each)),
   );
 
-  if (afresh || mark.through !== today) await writeMark(sql, 'summarised', { basis, through: today });
+  if (upToDate) return;
+  await keepRescueTally(sql);
+  await writeMark(sql, 'summarised', { basis, through: today });
 }

@@ -7,10 +7,7 @@ import {
   emptyRunToAsk,
   type Figures,
   figuresOf,
-  isLongestSoFar,
-  isVouchedFor,
   NOTICING_DAYS,
-  openGap,
   type PaceCard,
   paceCard,
 } from '@interval/rules';
@@ -18,13 +15,13 @@ import {
 import { currentBest, tallyKnownDays } from '../database/repositories/summaries';
 import { type LogWindow, readDays, readExtent } from '../database/repositories/timeline';
 import type { Reading } from '../ledger/ledger';
+import { type CurrentGap, currentGap } from './currentGap';
 
 export type HomeCard = PaceCard | ({ kind: 'comeback' } & EmptyRun);
 
 export interface HomeReport {
   lastSmokedAt: number | null;
-  /** `unvouched`: it reaches over days that may just not have been logged. */
-  currentGap: 'ordinary' | 'unvouched' | 'longestSoFar';
+  currentGap: CurrentGap['standing'];
   today: Bounds & { instants: number[] };
   figures: Figures;
   /** At most one. */
@@ -47,15 +44,14 @@ async function readRecent({ sql, now }: Reading): Promise<LogWindow> {
 
 export async function homeReport(reading: Reading): Promise<HomeReport> {
   const { sql, now, settings } = reading;
-  const extent = await readExtent(sql);
-  const { slice, days } = await readRecent(reading);
+  const [extent, { slice, days }, best] = await Promise.all([
+    readExtent(sql),
+    readRecent(reading),
+    currentBest(sql),
+  ]);
   const today = { start: dayStart(now), end: dayStart(now, 1), instants: days.at(-1)?.instants ?? [] };
   const figures = figuresOf(days.slice(-1));
   if (!extent) return { lastSmokedAt: null, currentGap: 'ordinary', today, figures, card: null };
-
-  const open = extent.lastSmokedAt <= now ? openGap(slice, now) : null;
-  const unvouched = open !== null && !isVouchedFor(open, slice.answers);
-  const longest = isLongestSoFar(open, slice.answers, await currentBest(sql));
 
   const run = emptyRunToAsk(
     { days, startedAt: extent.firstCreatedAt, dismissedThrough: settings.emptyDaysDismissedThrough },
@@ -64,7 +60,7 @@ export async function homeReport(reading: Reading): Promise<HomeReport> {
   const known = await tallyKnownDays(sql, extent.firstSmokedAt, NOTICING_DAYS);
   return {
     lastSmokedAt: extent.lastSmokedAt,
-    currentGap: unvouched ? 'unvouched' : longest ? 'longestSoFar' : 'ordinary',
+    currentGap: currentGap(slice, extent, best, now).standing,
     today,
     figures,
     card: run ? { kind: 'comeback', ...run } : paceCard({ days, knownDays: known.days, settings }, now),

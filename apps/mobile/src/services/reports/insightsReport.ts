@@ -35,8 +35,11 @@ export async function insightsReport(
   offset: number,
 ): Promise<InsightsReport> {
   const bounds = periodBounds(kind, now, profile.weekStartsOn, offset);
-  const { days } = await readDays(sql, bounds, now);
-  const uses = await triggerUsesIn(sql, bounds);
+  const [{ days }, uses, delays] = await Promise.all([
+    readDays(sql, bounds, now),
+    triggerUsesIn(sql, bounds),
+    tallySessions(sql, bounds),
+  ]);
   return {
     kind,
     ...bounds,
@@ -47,6 +50,6 @@ export async function insightsReport(
       uses.flatMap(({ triggerId, uses }) => (triggerId === null ? [] : [{ triggerId, uses }])),
     ),
     untagged: uses.find(({ triggerId }) => triggerId === null)?.uses ?? 0,
-    rescueRate: successRate(await tallySessions(sql, bounds)),
+    rescueRate: successRate(delays),
   };
 }

@@ -4,11 +4,9 @@ import {
   daysIn,
   dayStart,
   type Gap,
-  isLongestSoFar,
   type KnownTally,
   type LoggedDay,
   milestoneTimeline,
-  openGap,
   periodBounds,
   type SmallWin,
   smallWins,
@@ -20,9 +18,10 @@ import {
 
 import { achievementTable } from '../database/repositories/achievements';
 import { tallySessions } from '../database/repositories/sessions';
-import { bestTable, tallyKnownDays } from '../database/repositories/summaries';
+import { bestTable, tallyAllSessions, tallyKnownDays } from '../database/repositories/summaries';
 import { firstSmokedFrom, type LogExtent, readDays, readExtent } from '../database/repositories/timeline';
 import type { Reading } from '../ledger/ledger';
+import { currentGap } from './currentGap';
 
 export interface ProgressReport {
   weekly: WeeklyView;
@@ -48,24 +47,28 @@ export async function progressReport(reading: Reading): Promise<ProgressReport> 
   const { weekStartsOn } = reading.profile;
   const { start } = periodBounds('week', now, weekStartsOn, 1 - TREND_WEEKS);
   const week = periodBounds('week', now, weekStartsOn);
-  const { slice, days } = await readDays(sql, { start, end: dayStart(now, 1) }, now);
-  const extent = await readExtent(sql);
+  const [{ slice, days }, extent, bests, achievements, thisWeeksDelays, allDelays] = await Promise.all([
+    readDays(sql, { start, end: dayStart(now, 1) }, now),
+    readExtent(sql),
+    bestTable.select(sql, 'ORDER BY "to"'),
+    achievementTable.select(sql),
+    tallySessions(sql, week),
+    tallyAllSessions(sql),
+  ]);
   const first = extent?.firstSmokedAt ?? now;
-  const known = await tallyKnownDays(sql, first);
-  const bests = await bestTable.select(sql, 'ORDER BY "to"');
-  const achievements = await achievementTable.select(sql);
+  const [known, firstWeek] = await Promise.all([tallyKnownDays(sql, first), readFirstWeek(reading, extent)]);
 
-  const open = extent && extent.lastSmokedAt <= now ? openGap(slice, now) : null;
-  const recordGap = isLongestSoFar(open, slice.answers, bests.at(-1) ?? null) ? open : null;
+  const { gap, standing } = currentGap(slice, extent, bests.at(-1) ?? null, now);
+  const recordGap = standing === 'longestSoFar' ? gap : null;
   const todayAddsADay = first < dayStart(now) && Boolean(days.at(-1)?.instants.length);
   const facts = {
     days,
     thisWeek: daysIn(days, week),
-    firstWeek: await readFirstWeek(reading, extent),
+    firstWeek,
     startedAt: extent?.firstCreatedAt ?? now,
     recordGap,
-    heldThisWeek: (await tallySessions(sql, week)).held,
-    waitedMs: (await tallySessions(sql)).waitedMs,
+    heldThisWeek: thisWeeksDelays.held,
+    waitedMs: allDelays.waitedMs,
     daysLogged: extent ? 1 + known.days + Number(todayAddsADay) : 0,
   };
   return {

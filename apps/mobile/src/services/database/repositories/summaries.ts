@@ -1,6 +1,6 @@
-/** Known days and personal bests: worked out from the log and kept, so that no screen reads all of it. */
+/** Known days, personal bests and Rescue's totals: worked out from the log and kept, so that no screen reads all of it. */
 import type { DayKey } from '@interval/records';
-import { dayKey, type Gap, type KnownTally, type LoggedDay } from '@interval/rules';
+import { dayKey, type Gap, type KnownTally, type LoggedDay, type RescueTally } from '@interval/rules';
 
 import { oneRow, type Sql } from '../sql';
 import { defineTable } from '../table';
@@ -36,4 +36,27 @@ export function tallyKnownDays(sql: Sql, firstSmokedAt: number, limit = -1): Pro
 
 export async function currentBest(sql: Sql): Promise<Gap | null> {
   return (await bestTable.select(sql, 'ORDER BY "to" DESC LIMIT 1'))[0] ?? null;
+}
+
+/** The newest session is left out: it is the only one that can still change. */
+export function keepRescueTally(sql: Sql): Promise<void> {
+  return sql.run(
+    `INSERT OR REPLACE INTO bookkeeping (name, value)
+     SELECT 'rescueTally', json_object(
+       'through', max(rowid), 'held', total(outcome = 'held'), 'smoked', total(outcome = 'smoked'), 'waitedMs', total(waitedMs))
+     FROM sessions WHERE rowid < (SELECT max(rowid) FROM sessions)`,
+  );
+}
+
+/** The kept totals, plus the sessions since. */
+export function tallyAllSessions(sql: Sql): Promise<RescueTally> {
+  return oneRow<RescueTally>(
+    sql,
+    `WITH kept AS (SELECT value FROM bookkeeping WHERE name = 'rescueTally')
+     SELECT total(held) AS held, total(smoked) AS smoked, total(waitedMs) AS waitedMs FROM (
+       SELECT value ->> 'held' AS held, value ->> 'smoked' AS smoked, value ->> 'waitedMs' AS waitedMs FROM kept
+       UNION ALL
+       SELECT outcome = 'held', outcome = 'smoked', waitedMs FROM sessions
+       WHERE rowid > coalesce((SELECT value ->> 'through' FROM kept), 0))`,
+  );
 }
