@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={name}
             route={name as keyof TabRoutes}
             selected={index === state.index}
-            navigate={navigation.navigate}
+            navigation={navigation}
           />
         ))}
       </View>
@@ -40,10 +40,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 interface TabProps {
   route: keyof TabRoutes;
   selected: boolean;
-  navigate: (route: string) => void;
+  navigation: BottomTabBarProps['navigation'];
 }
 
-const Tab = memo(function Tab({ route, selected, navigate }: TabProps): ReactElement {
+const Tab = memo(function Tab({ route, selected, navigation }: TabProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, icon } = TABS[route];
@@ -53,7 +53,7 @@ const Tab = memo(function Tab({ route, selected, navigate }: TabProps): ReactEle
       role="tab"
       testID={`tab-${name}`}
       aria-selected={selected}
-      onPress={() => navigate(route)}
+      onPress={() => navigation.navigate(route)}
       style={styles.tab}
     >
       <Icon name={icon} tone={tone} size={22} />
