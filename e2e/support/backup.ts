@@ -23,12 +23,12 @@ export default function buildWithBackup() {
 }
 
 /** From Settings. Google's page is answered in the browser itself, as if the user had agreed. */
-export async function signIn(phone: Phone, { google }) {
+export async function signIn(phone: Phone, { google }, email = EMAIL) {
   await phone.page.context().route('https://accounts.google.com/**', async (route) => {
     const query = new URL(route.request().url()).searchParams;
     const redirectUri = query.get('redirect_uri');
     const driveTicked = query.get('scope').includes('drive.appdata');
-    const proof = await google.consent(EMAIL, { redirectUri, driveTicked });
+    const proof = await google.consent(email, { redirectUri, driveTicked });
     const answer = new URLSearchParams({
       state: query.get('state'),
       code: proof.serverAuthCode,

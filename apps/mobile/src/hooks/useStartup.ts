@@ -23,7 +23,9 @@ export interface Started {
 
 export type Startup = { started: Started } | { error: unknown; retry: () => void } | null;
 
-async function start(edges: DeviceEdges): Promise<Started> {
+type Opened = Pick<Started, 'services' | 'queries'>;
+
+async function open(edges: DeviceEdges): Promise<Opened> {
   // The device's language serves until the settings are read, in case they cannot be.
   mirrorPreferences(DEFAULT_SETTINGS, edges.readProfile(), edges.now);
   // A font that will not load is no reason to keep anyone from their log.
@@ -44,6 +46,19 @@ async function start(edges: DeviceEdges): Promise<Started> {
     // A first read that is still under way would otherwise land after the change and pass for fresh.
     void queries.cancelQueries().then(() => queries.invalidateQueries());
   });
+  return { services, queries };
+}
+
+/** Android can mount the app again in a runtime that lives on, where a second set of services would fight the first. */
+const opened = new WeakMap<DeviceEdges, Promise<Opened>>();
+
+async function start(edges: DeviceEdges): Promise<Started> {
+  const earlier = opened.get(edges);
+  const opening = earlier ?? open(edges);
+  opened.set(edges, opening);
+  opening.catch(() => opened.delete(edges));
+  const { services, queries } = await opening;
+  if (earlier) await services.resume().then(() => queries.clear());
 
   const [delay] = await Promise.all([
     queries.fetchQuery({ queryKey: DELAY_KEY, queryFn: services.delays.newest }),

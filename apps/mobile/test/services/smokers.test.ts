@@ -23,7 +23,12 @@ async function live(name, jitter, { emptyDays = 'didnt_log', takesOffers = false
   const baselinePerDay = PATTERNS[name](0).length;
   const device = createTestDevice({ now: start, settings: { baselinePerDay, ...settings } });
   const app = await device.launch();
-  const ledger = createLedger({ ...app, sql: device.sql, onCommit: () => undefined });
+  const ledger = createLedger({
+    ...app,
+    sql: device.sql,
+    takeArrivals: async () => [],
+    onCommit: () => undefined,
+  });
   const looks = [];
 
   for (let day = 0; day < 100; day += 1) {

@@ -64,6 +64,7 @@ async function actionsOn(device) {
     now: device.now,
     settings: () => app.settings(),
     profile: () => app.profile(),
+    takeArrivals: async () => [],
     onCommit: () => undefined,
   });
   const change = (pick, count, fields) =>

@@ -37,10 +37,10 @@ export async function foreground() {
   await settle();
 }
 
-export async function launch(device: TestDevice) {
+export async function launch(device: TestDevice, edges = device.edges()) {
   useUi.setState(useUi.getInitialState());
   jest.mocked(AppState.addEventListener).mockClear();
-  render(<Root edges={device.edges()} />);
+  render(<Root edges={edges} />);
   await settle();
 }
 

@@ -16,6 +16,8 @@ export function TimeField({ label, value, invalid, onChange }: TimeFieldProps): 
       onChange={({ target }) => onChange(new Date(target.value).getTime())}
       style={{
         ...box,
+        // Any larger, and a phone's width cuts off the minutes.
+        fontSize: Math.min(Number(box.fontSize), 21),
         borderStyle: 'solid',
         boxSizing: 'border-box',
         width: '100%',

@@ -11,12 +11,8 @@ import {
 } from '@interval/rules';
 
 import { entriesIn } from '../database/repositories/entries';
-import {
-  newestSession,
-  newestSessions,
-  saveSessions,
-  tallySessions,
-} from '../database/repositories/sessions';
+import { newestSession, newestSessions, saveSessions } from '../database/repositories/sessions';
+import { tallyAllSessions } from '../database/repositories/summaries';
 import { type Ledger, settleNewestSession, type Writing } from '../ledger/ledger';
 import { addEntry, entriesNear, newEntry, type Receipt } from '../logging/recording';
 
@@ -77,7 +73,7 @@ export function createDelays(ledger: Ledger, newId: () => string): Delays {
 
     record: () =>
       ledger.read(async ({ sql, now }) => ({
-        ...(await tallySessions(sql)),
+        ...(await tallyAllSessions(sql)),
         recent: (await newestSessions(sql, RECENT_DELAYS))
           .map((session) => settleDelay(session, now))
           .filter(({ outcome }) => outcome !== 'running'),

@@ -1,11 +1,14 @@
 /** Small values that must commit together with the data they describe. */
 import type { PortableSettings } from '@interval/records';
+import type { RescueTally } from '@interval/rules';
 
 import type { Sql } from '../sql';
 
 interface Bookkeeping {
   /** What the summaries were worked out under, and the start of the day they reach. */
   summarised: { basis: string; through: number };
+  /** Rescue's totals up to a session's row. SQL writes and reads this one, in summaries.ts. */
+  rescueTally: RescueTally & { through: number };
   /** What an interrupted Delete all data still has to clear. */
   wipe: 'settings' | 'files';
   /** A restore's settings, until they are stored. */
