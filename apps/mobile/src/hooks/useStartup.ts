@@ -60,9 +60,10 @@ async function start(edges: DeviceEdges): Promise<Started> {
   const { services, queries } = await opening;
   if (earlier) await services.resume().then(() => queries.clear());
 
-  const [delay] = await Promise.all([
-    queries.fetchQuery({ queryKey: DELAY_KEY, queryFn: services.delays.newest }),
+  // After each change they are read again in this order.
+  const [, delay] = await Promise.all([
     queries.fetchQuery({ queryKey: HOME_KEY, queryFn: services.reports.home }),
+    queries.fetchQuery({ queryKey: DELAY_KEY, queryFn: services.delays.newest }),
     queries.fetchQuery({ queryKey: TRIGGERS_KEY, queryFn: services.triggers.list }),
   ]);
   return { services, queries, delayIsRunning: delay?.outcome === 'running' };

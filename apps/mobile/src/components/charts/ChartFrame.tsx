@@ -1,9 +1,9 @@
 /** The frame that both charts share: a dashed grid, its labels, and a text alternative. */
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line, Text } from 'react-native-svg';
 
-import { FONT } from '../../constants/theme';
+import { COLUMN_WIDTH, FONT, SPACE } from '../../constants/theme';
 import { usePalette } from '../../hooks/usePalette';
 
 export interface ChartPoint {
@@ -45,7 +45,8 @@ export function ChartFrame({
   draw,
 }: ChartProps & { draw: (plot: Plot) => ReactNode }): ReactElement {
   const palette = usePalette();
-  const [width, setWidth] = useState(0);
+  // Starting from a card's usual inner width spares the chart a blank frame and a second render.
+  const [width, setWidth] = useState(Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 4 * SPACE.lg);
   const highest = Math.max(1, ...points.map(({ value }) => value ?? 0));
   const step = gridStep(highest / MOST_GRID_LINES);
   const grid = Array.from({ length: Math.ceil(highest / step) + 1 }, (_, index) => index * step);
@@ -71,40 +72,38 @@ export function ChartFrame({
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
       style={{ height }}
     >
-      {width > 0 && (
-        <Svg width={width} height={height}>
-          {grid.map((value) => (
-            <Line
-              key={value}
-              x1={left}
-              x2={width}
-              y1={y(value)}
-              y2={y(value)}
-              stroke={palette.divider}
-              strokeDasharray={value ? '4 4' : undefined}
-            />
-          ))}
-          {grid.map((value) => (
-            <Text key={value} x={left - 6} y={y(value) + 4} textAnchor="end" {...font}>
-              {label(value)}
+      <Svg width={width} height={height}>
+        {grid.map((value) => (
+          <Line
+            key={value}
+            x1={left}
+            x2={width}
+            y1={y(value)}
+            y2={y(value)}
+            stroke={palette.divider}
+            strokeDasharray={value ? '4 4' : undefined}
+          />
+        ))}
+        {grid.map((value) => (
+          <Text key={value} x={left - 6} y={y(value) + 4} textAnchor="end" {...font}>
+            {label(value)}
+          </Text>
+        ))}
+        {ticks
+          .filter((_, position) => position % every === 0)
+          .map(({ tick, index }) => (
+            <Text
+              key={index}
+              x={Math.min(Math.max(x(index), tickWidth / 2), width - (CHARACTER_WIDTH * tick.length) / 2)}
+              y={height - 6}
+              textAnchor="middle"
+              {...font}
+            >
+              {tick}
             </Text>
           ))}
-          {ticks
-            .filter((_, position) => position % every === 0)
-            .map(({ tick, index }) => (
-              <Text
-                key={index}
-                x={Math.min(Math.max(x(index), tickWidth / 2), width - (CHARACTER_WIDTH * tick.length) / 2)}
-                y={height - 6}
-                textAnchor="middle"
-                {...font}
-              >
-                {tick}
-              </Text>
-            ))}
-          {draw({ x, y, slot })}
-        </Svg>
-      )}
+        {draw({ x, y, slot })}
+      </Svg>
     </View>
   );
 }

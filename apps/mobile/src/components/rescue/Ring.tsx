@@ -1,7 +1,7 @@
 /** The round-capped ring, with whatever sits inside it. */
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedProps } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedProps, useDerivedValue } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { usePalette } from '../../hooks/usePalette';
@@ -27,7 +27,9 @@ export function Ring({ size, filled, children }: RingProps): ReactElement {
     strokeWidth: RING_STROKE,
   };
   const length = 2 * Math.PI * circle.r;
-  const arc = useAnimatedProps(() => ({ strokeDashoffset: length * (1 - filled.get()) }));
+  // The arc creeps, so it is drawn again every half point of its length and not on every frame.
+  const offset = useDerivedValue(() => Math.round(2 * length * (1 - filled.get())) / 2);
+  const arc = useAnimatedProps(() => ({ strokeDashoffset: offset.get() }));
   return (
     <View style={[styles.ring, { width: size, height: size }]}>
       <View aria-hidden style={styles.fromTop}>
