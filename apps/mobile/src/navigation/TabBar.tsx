@@ -9,6 +9,7 @@ import { Touch } from '../components/common/Touch';
 import { Words } from '../components/common/Words';
 import { COLUMN_WIDTH, SPACE } from '../constants/theme';
 import { themedStyles } from '../hooks/usePalette';
+import { showReceipt } from '../store/ui';
 import type { TabRoutes } from './routeTypes';
 
 const TABS = {
@@ -53,7 +54,11 @@ const Tab = memo(function Tab({ route, selected, navigation }: TabProps): ReactE
       role="tab"
       testID={`tab-${name}`}
       aria-selected={selected}
-      onPress={() => navigation.navigate(route)}
+      onPress={() => {
+        // The trigger sheet belongs to the screen on which the cigarette was logged.
+        showReceipt(null);
+        navigation.navigate(route);
+      }}
       style={styles.tab}
     >
       <Icon name={icon} tone={tone} size={22} />

@@ -137,3 +137,11 @@ test('a database that will not open is reported and left alone', async () => {
   await tap('Try again');
   expect(present('home-log')).toBe(true);
 });
+
+test('the trigger sheet does not follow the user to another tab', async () => {
+  const device = await openApp();
+  await tap('home-log');
+  expect(present('trigger-sheet')).toBe(true);
+  await tap('tab-history');
+  expect([present('trigger-sheet'), device.entries().length]).toEqual([false, 1]);
+});

@@ -19,7 +19,7 @@ export function BackupSection(): ReactElement {
   const { isSetUp, run, busy, problem, question, closeQuestion } = useBackup();
   // Signed out there is one row, and it also says why a session ended.
   const problemAt = (step: Step): string | undefined =>
-    isSetUp && (!backupSignedIn || problem?.step === step) ? problem?.text : undefined;
+    !backupSignedIn || problem?.step === step ? problem?.text : undefined;
   const row = (step: Step, value?: string | null): ReactElement => (
     <LinkRow
       testID={`backup-${step}`}
@@ -42,7 +42,7 @@ export function BackupSection(): ReactElement {
         </Group>
       ) : (
         <Group title={t('backup.title')}>
-          {row('signIn', t(isSetUp ? 'backup.about' : 'problems.backupNotSetUp'))}
+          {row('signIn', problem ? null : t(isSetUp ? 'backup.about' : 'problems.backupNotSetUp'))}
         </Group>
       )}
       {question && <QuestionDialog question={question} onClose={closeQuestion} />}
