@@ -5,7 +5,7 @@ import { addDays } from 'date-fns/addDays';
 import { MINUTE, SECOND } from './calendar';
 
 /** Two taps this close are one cigarette. */
-export const DOUBLE_TAP = SECOND;
+export const isDoubleTap = (a: number, b: number): boolean => Math.abs(a - b) <= SECOND;
 /** Two entries closer than this may be one cigarette. */
 export const DUPLICATE_WINDOW = MINUTE;
 

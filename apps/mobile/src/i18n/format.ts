@@ -1,7 +1,8 @@
 /** Times, dates and lengths of time, in the app's language and the device's clock style. */
 import { daysBetween, type Gap, HOUR, MINUTE, SECOND } from '@interval/rules';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { TFunction } from 'i18next';
+
+import { formattingTag, resolveLanguage, translatorFor } from './languages';
 
 const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },
@@ -45,7 +46,14 @@ export function countdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
 }
 
-export function createFormat(t: TFunction, tag: string, uses24HourClock: boolean, now: () => number): Format {
+/** `locale` is the chosen language, or null for the device's. */
+export function createFormat(
+  locale: string | null,
+  { languageTags, uses24HourClock }: { languageTags: readonly string[]; uses24HourClock: boolean },
+  now: () => number,
+): Format {
+  const t = translatorFor(locale, languageTags);
+  const tag = formattingTag(resolveLanguage(locale, languageTags), languageTags);
   // Making a formatter is slow on phones, so each is made once, when first needed.
   const formatters = new Map<string, Intl.DateTimeFormat>();
   const date: Format['date'] = (at, style) => {

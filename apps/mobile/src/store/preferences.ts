@@ -3,7 +3,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@interval/records';
 import { create } from 'zustand';
 
 import { createFormat, type Format } from '../i18n/format';
-import { formattingTag, i18n, resolveLanguage } from '../i18n/languages';
+import { i18n, resolveLanguage } from '../i18n/languages';
 import { markPageLanguage } from '../i18n/pageLanguage';
 import type { DeviceProfile } from '../services/device/profile';
 
@@ -16,7 +16,7 @@ interface Preferences {
 export const usePreferences = create<Preferences>(() => ({
   settings: DEFAULT_SETTINGS,
   profile: null,
-  format: createFormat(i18n.t, 'en', true, Date.now),
+  format: createFormat('en', { languageTags: ['en'], uses24HourClock: true }, Date.now),
 }));
 
 export function mirrorPreferences(settings: Settings, profile: DeviceProfile, now: () => number): void {
@@ -27,11 +27,7 @@ export function mirrorPreferences(settings: Settings, profile: DeviceProfile, no
     const language = resolveLanguage(settings.locale, profile.languageTags);
     void i18n.changeLanguage(language);
     markPageLanguage(language);
-    const tag = formattingTag(language, profile.languageTags);
-    usePreferences.setState({
-      profile,
-      format: createFormat(i18n.getFixedT(language), tag, profile.uses24HourClock, now),
-    });
+    usePreferences.setState({ profile, format: createFormat(settings.locale, profile, now) });
   }
   if (settings !== before.settings) usePreferences.setState({ settings });
 }

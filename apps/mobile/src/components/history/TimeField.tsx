@@ -1,4 +1,5 @@
 /** A date and time, chosen with the system's picker. */
+import { MINUTE, wholeMinutes } from '@interval/rules';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -43,7 +44,7 @@ export function TimeField({ label, value, invalid, onChange }: TimeFieldProps): 
         onCancel={() => setPicking(false)}
         onConfirm={(date) => {
           setPicking(false);
-          onChange(date.getTime() - (date.getTime() % 60_000));
+          onChange(wholeMinutes(date.getTime()) * MINUTE);
         }}
       />
     </>

@@ -1,5 +1,5 @@
 /** One-tap logging, with its tags and its Undo. */
-import { DOUBLE_TAP, resumeDelay, toggled } from '@interval/rules';
+import { isDoubleTap, resumeDelay, toggled } from '@interval/rules';
 
 import { findEntry } from '../database/repositories/entries';
 import { newestSession, saveSessions } from '../database/repositories/sessions';
@@ -22,9 +22,7 @@ export function createQuickLog(ledger: Ledger, newId: () => string): QuickLog {
       ledger.write(async (writing) => {
         const { now } = writing;
         const near = await entriesNear(writing, now);
-        if (
-          near.some(({ source, smokedAt }) => source !== 'manual' && Math.abs(now - smokedAt) <= DOUBLE_TAP)
-        )
+        if (near.some(({ source, smokedAt }) => source !== 'manual' && isDoubleTap(now, smokedAt)))
           return null;
         const entry = newEntry(newId(), 'quick', now);
         const session = await addLiveEntry(writing, entry);

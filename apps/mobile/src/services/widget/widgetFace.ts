@@ -2,7 +2,7 @@
 import { contains, elapsed, periodBounds, wholeMinutes } from '@interval/rules';
 
 import { createFormat } from '../../i18n/format';
-import { formattingTag, resolveLanguage, translatorFor } from '../../i18n/languages';
+import { translatorFor } from '../../i18n/languages';
 import type { DeviceEdges } from '../device/edges';
 import { openSettingsFile } from '../settings/settingsFile';
 import { pendingTaps, readSnapshot, type WidgetSnapshot } from './widgetShelf';
@@ -48,12 +48,11 @@ export async function readWidgetFace(edges: WidgetEdges, tapWasLost = false): Pr
   const latest = Math.max(snapshot?.lastSmokedAt ?? -Infinity, ...tapTimes);
   const last = Number.isFinite(latest) ? latest : null;
   const now = edges.now();
-  const { languageTags, uses24HourClock, weekStartsOn } = edges.readProfile();
-  const t = translatorFor(locale, languageTags);
-  const tag = formattingTag(resolveLanguage(locale, languageTags), languageTags);
-  const format = createFormat(t, tag, uses24HourClock, edges.now);
+  const profile = edges.readProfile();
+  const t = translatorFor(locale, profile.languageTags);
+  const format = createFormat(locale, profile, edges.now);
 
-  const today = periodBounds('day', now, weekStartsOn);
+  const today = periodBounds('day', now, profile.weekStartsOn);
   const since = (at: number): string =>
     contains(today, at)
       ? format.clock(at)

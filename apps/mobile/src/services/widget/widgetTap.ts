@@ -1,5 +1,5 @@
 /** The widget's Log button. The tap waits on the shelf until the app next writes. */
-import { DOUBLE_TAP } from '@interval/rules';
+import { isDoubleTap } from '@interval/rules';
 
 import { readWidgetState, type WidgetEdges } from './widgetFace';
 import { addTap } from './widgetShelf';
@@ -7,7 +7,7 @@ import { addTap } from './widgetShelf';
 export async function recordWidgetTap(edges: WidgetEdges, at: number): Promise<void> {
   const { onboarded, snapshot, tapTimes } = await readWidgetState(edges);
   const logged = [snapshot?.lastSmokedAt ?? -Infinity, ...tapTimes];
-  if (!onboarded || logged.some((time) => Math.abs(at - time) <= DOUBLE_TAP)) return;
+  if (!onboarded || logged.some((time) => isDoubleTap(at, time))) return;
   await addTap(edges.storage, { id: edges.newId(), at });
 
   // The tap answers this delay, so its alert has nothing left to ask.
