@@ -4,7 +4,7 @@ import { BUILT_IN_TRIGGERS } from '@interval/records';
 import { textsOf } from '../../apps/mobile/test/support/texts';
 import { jittered, logOf, STEADY_DAY } from '../../testing/logs';
 import { at } from '../../testing/zone';
-import { signIn } from './backup';
+import { EMAIL, signIn } from './backup';
 import { type Conditions, NOW, type Phone } from './phone';
 
 const entries = jittered(
@@ -71,9 +71,16 @@ export async function tour(
   await signIn(phone, stack);
   await go(['backup-backUp'], 'backup.saved');
   await go(['backup-restore'], 'backup-confirm');
+  stack.google.plant(EMAIL, 'damaged');
+  await go(['common.cancel', 'backup-backUp'], 'backup.replaceTitle');
   await go(['common.cancel', 'wipe.title'], 'wipe.alsoBackup');
+  await phone.page.getByRole('textbox').fill(words['wipe.word']);
+  await phone.page.context().setOffline(true);
+  await go(['wipe.alsoBackup', 'common.delete'], 'wipe.deviceOnly');
+  await go(['common.cancel', 'backup-backUp'], 'problems.offline');
+  await phone.page.context().setOffline(false);
 
-  await go(['common.cancel', 'tab-home', 'home-rescue'], 'rescue.chooseTitle');
+  await go(['tab-home', 'home-rescue'], 'rescue.chooseTitle');
   await go(['rescue-delay-2'], 'rescue-countdown');
   await phone.page.clock.fastForward('03:00');
   await go([], 'rescue.questionBody');
